@@ -1,0 +1,16 @@
+/** The largest input that the API takes. Each is well above real use. */
+export const limits = {
+  bodyBytes: 262_144,
+  nameLength: 200,
+  addressLength: 500,
+  noteLength: 5000,
+  extras: 100,
+  invoiceLines: 100,
+  seasons: 100,
+  yachts: 2000,
+  berths: 500,
+  windowDays: 400,
+  pageSize: 200,
+  socketMessageBytes: 4096,
+  socketsPerUser: 2000,
+} as const;

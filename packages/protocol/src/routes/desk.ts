@@ -1,0 +1,3 @@
+import type { RouteSpec } from "../route.ts";
+
+export const deskRoutes = {} as const satisfies Record<string, RouteSpec>;
