@@ -32,7 +32,7 @@ export type CallResult<Name extends RouteName> = Routes[Name] extends {
 }
   ? Download
   : RouteReply<Name>;
-type CallArguments<Name extends RouteName> =
+export type CallArguments<Name extends RouteName> =
   object extends CallRequest<Name>
     ? [request?: CallRequest<Name>]
     : [request: CallRequest<Name>];

@@ -3,6 +3,8 @@ export type Tone = "confirmed" | "warning" | "neutral" | "success" | "danger";
 export interface Palette {
   page: string;
   card: string;
+  /** The header, the action bar and the tab bar. */
+  chrome: string;
   sunken: string;
   border: string;
   text: string;
@@ -25,6 +27,7 @@ export interface Palette {
 export const light: Palette = {
   page: "#F6F8FB",
   card: "#FFFFFF",
+  chrome: "#FFFFFF",
   sunken: "#F1F4F8",
   border: "#E3E8EF",
   text: "#0F172A",
@@ -51,6 +54,7 @@ export const light: Palette = {
 export const dark: Palette = {
   page: "#0B1018",
   card: "#19212E",
+  chrome: "#121923",
   sunken: "#0F151E",
   border: "#2A3445",
   text: "#E6EAF2",

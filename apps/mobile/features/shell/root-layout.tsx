@@ -1,0 +1,58 @@
+import { QueryClientProvider } from "@tanstack/react-query";
+import {
+  DarkTheme,
+  DefaultTheme,
+  SplashScreen,
+  Stack,
+  ThemeProvider,
+} from "expo-router";
+import { StatusBar } from "expo-status-bar";
+import { useEffect, type ReactElement } from "react";
+import { useColorScheme } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { OverlayHost, usePalette } from "@/components/ui";
+import { queryClient } from "@/lib/api";
+import { useSession } from "@/lib/session";
+import { useStartup } from "./use-startup";
+
+void SplashScreen.preventAutoHideAsync();
+
+export function RootLayout(): ReactElement {
+  const ready = useStartup();
+  const { page } = usePalette();
+  const theme = useColorScheme() === "dark" ? DarkTheme : DefaultTheme;
+  useEffect(() => {
+    if (ready) void SplashScreen.hideAsync();
+  }, [ready]);
+  return (
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: page }}>
+      <QueryClientProvider client={queryClient}>
+        <ThemeProvider
+          value={{ ...theme, colors: { ...theme.colors, background: page } }}
+        >
+          <StatusBar style="auto" />
+          {ready && <GuardedStack />}
+          <OverlayHost />
+        </ThemeProvider>
+      </QueryClientProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+/** A route that is closed gives way to the first one that is open. */
+function GuardedStack(): ReactElement {
+  const { me, membership } = useSession();
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Protected guard={membership !== null}>
+        <Stack.Screen name="(app)" />
+      </Stack.Protected>
+      <Stack.Protected guard={me !== null}>
+        <Stack.Screen name="create-company" />
+      </Stack.Protected>
+      <Stack.Protected guard={me === null}>
+        <Stack.Screen name="sign-in" />
+      </Stack.Protected>
+    </Stack>
+  );
+}

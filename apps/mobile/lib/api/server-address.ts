@@ -1,0 +1,15 @@
+import Constants from "expo-constants";
+
+interface ServerSettings {
+  serverUrl?: string;
+  serverPort?: string;
+}
+
+/** A built app is told its server. In development, the server runs beside Expo's dev server. */
+export function serverAddress(): string {
+  const { serverUrl, serverPort = "3000" }: ServerSettings =
+    Constants.expoConfig?.extra ?? {};
+  if (serverUrl) return serverUrl.replace(/\/+$/, "");
+  const devHost = Constants.expoConfig?.hostUri?.replace(/:\d+$/, "");
+  return `http://${devHost ?? "localhost"}:${serverPort}`;
+}

@@ -1,0 +1,21 @@
+import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import type { CompanyView, Page } from "@yacht-charter/protocol";
+import type { Yacht } from "@yacht-charter/rules";
+import { useMembership, useScope } from "../session/hooks";
+import { apiQuery, useApiQuery } from "./queries";
+
+const itemsOf = (page: Page<Yacht>): Yacht[] => page.items;
+
+/** The current company's fleet, by name. */
+export function useYachts(): UseQueryResult<Yacht[]> {
+  return useQuery({ ...apiQuery(useScope(), "listYachts"), select: itemsOf });
+}
+
+/** The company's details and settings. An agent gets none. */
+export function useCompany(): UseQueryResult<CompanyView> {
+  return useApiQuery(
+    "getCompany",
+    {},
+    { enabled: useMembership().role !== "agent" },
+  );
+}

@@ -1,0 +1,2 @@
+export * from "./pick-file";
+export * from "./share-file";

@@ -1,0 +1,18 @@
+import type { Download } from "@yacht-charter/client";
+import { File, Paths } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
+
+/** Opens the share sheet with a file. */
+export async function shareFile({
+  bytes,
+  fileName,
+  mediaType,
+}: Download): Promise<void> {
+  const file = new File(
+    Paths.cache,
+    fileName.replace(/[^\p{L}\p{N}._-]/gu, "-"),
+  );
+  file.create({ overwrite: true });
+  file.write(bytes);
+  await shareAsync(file.uri, { mimeType: mediaType, dialogTitle: fileName });
+}

@@ -1,0 +1,3 @@
+export { refreshMe } from "../api/client";
+export * from "./actions";
+export * from "./hooks";

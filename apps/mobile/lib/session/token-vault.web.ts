@@ -1,0 +1,9 @@
+const KEY = "yacht-charter.tokens";
+
+/** A browser has no keychain. */
+export const tokenVault = {
+  read: async (): Promise<string | null> => localStorage.getItem(KEY),
+  write: async (value: string): Promise<void> =>
+    localStorage.setItem(KEY, value),
+  clear: async (): Promise<void> => localStorage.removeItem(KEY),
+};
