@@ -68,7 +68,7 @@ CREATE TABLE bookings (
   created_by text NOT NULL,
   created_at timestamptz NOT NULL,
   updated_at timestamptz NOT NULL,
-  -- Client, bill-to name and reference, folded by the rules package.
+  -- Client and reference, folded by the rules package.
   search_text text NOT NULL,
   PRIMARY KEY (company_id, id),
   UNIQUE (company_id, reference),

@@ -6,9 +6,9 @@ import {
   paymentSchema,
   paymentStatusOn,
   payoutSchema,
-  stayStatuses,
   type Ledger,
   type PlainDate,
+  type Viewer,
 } from "@yacht-charter/rules";
 import * as z from "zod";
 
@@ -65,14 +65,15 @@ export const bookingSummarySchema = bookingDetailSchema.pick({
 });
 export type BookingSummary = z.infer<typeof bookingSummarySchema>;
 
-/** What one role may see of a booking that it has access to. */
+/** What a viewer may see of a booking that they have access to. */
 export function bookingSeenBy(
-  { agentLinkId }: { agentLinkId: string | null },
+  viewer: Viewer,
   ledger: Ledger,
-  today: PlainDate,
 ): BookingDetail | BookingSummary {
-  const detail = bookingDetail(ledger, today);
-  return agentLinkId === null ? detail : bookingSummarySchema.parse(detail);
+  const detail = bookingDetail(ledger, viewer.today);
+  return viewer.agentLinkId === null
+    ? detail
+    : bookingSummarySchema.parse(detail);
 }
 
 export function isBookingDetail(
@@ -80,33 +81,3 @@ export function isBookingDetail(
 ): booking is BookingDetail {
   return "invoices" in booking;
 }
-
-/** A bar of the calendar. Of others' bookings an agent gets only the four required fields. */
-export const calendarRowSchema = z.object({
-  yachtId: z.uuid(),
-  startDate: z.iso.date(),
-  endDate: z.iso.date(),
-  status: z.enum(stayStatuses),
-  id: z.uuid().optional(),
-  clientName: z.string().optional(),
-  /** Of a block. */
-  reason: z.string().optional(),
-  optionExpiresAt: z.iso.datetime().optional(),
-  /** Present where money is overdue. */
-  overdue: z.literal(true).optional(),
-});
-export type CalendarRow = z.infer<typeof calendarRowSchema>;
-
-/** A calendar row with what the weekly view and the booking form show beside it. */
-export const yachtStaySchema = calendarRowSchema.extend(
-  bookingSchema
-    .pick({
-      reference: true,
-      guests: true,
-      disembarkPort: true,
-      total: true,
-      paymentStatus: true,
-    })
-    .partial().shape,
-);
-export type YachtStay = z.infer<typeof yachtStaySchema>;

@@ -60,7 +60,7 @@ export function parseInput<Schema extends z.ZodType>(
   throw new Refusal("invalid_input", summary.join(" "), { fields });
 }
 
-/** The nights that a query's `from` and `to` ask for. */
+/** The dates that a query's `from` and `to` ask for. */
 export function parseWindow({
   from,
   to,
@@ -70,8 +70,8 @@ export function parseWindow({
 }): DateRange {
   if (!from || !to)
     throw invalidField(from ? "to" : "from", "Give both from and to.");
-  if (to <= from)
-    throw invalidField("to", "The date to must be after the date from.");
+  if (to < from)
+    throw invalidField("to", "The date to cannot be before the date from.");
   if (daysBetween(from, to) > limits.windowDays)
     throw invalidField(
       "to",

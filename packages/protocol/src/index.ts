@@ -21,3 +21,4 @@ export * from "./routes/operations.ts";
 export * from "./routes/transfer.ts";
 export * from "./routes/yachts.ts";
 export { wholeList, type Page } from "./fields.ts";
+export * from "./stay-views.ts";

@@ -1,6 +1,7 @@
 /** The largest input that the API takes. Each is well above real use. */
 export const limits = {
   bodyBytes: 262_144,
+  uploadBytes: 10_485_760,
   nameLength: 200,
   addressLength: 500,
   noteLength: 5000,
@@ -11,6 +12,9 @@ export const limits = {
   berths: 500,
   windowDays: 400,
   pageSize: 200,
+  codesPerEmailPerHour: 10,
+  triesPerCode: 5,
+  mailsPerCompanyPerDay: 2000,
   socketMessageBytes: 4096,
   socketsPerUser: 2000,
 } as const;

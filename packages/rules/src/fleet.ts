@@ -1,8 +1,22 @@
 import type { Stay } from "./availability.ts";
 import { overlaps } from "./dates.ts";
 import { countOf, formatRange } from "./format.ts";
+import type { Occasion } from "./ledger/ledger.ts";
 import type { Season, Yacht } from "./records/yacht.ts";
 import { invalidField, Refusal } from "./refusal.ts";
+
+export function newYacht(
+  particulars: Omit<Yacht, "id" | "companyId" | "seasons" | "deleted">,
+  { company, newId }: Occasion,
+): Yacht {
+  return {
+    id: newId(),
+    companyId: company.id,
+    ...particulars,
+    seasons: [],
+    deleted: false,
+  };
+}
 
 /** A stay that ends today or later. */
 export type FutureStay = Stay & { reference: string; guests: number };

@@ -30,3 +30,4 @@ export * from "./records/yacht.ts";
 export * from "./refusal.ts";
 export * from "./tax.ts";
 export * from "./typed-amount.ts";
+export * from "./visibility.ts";

@@ -50,6 +50,7 @@ export function withNumbers(
   series: Series,
   start: Counters,
 ): { ledger: Ledger; counters: Counters } {
+  if (!needsNumbers(ledger)) return { ledger, counters: start };
   let counters = start;
   let { booking } = ledger;
   if (booking.reference === "") {

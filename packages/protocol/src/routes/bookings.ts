@@ -1,13 +1,9 @@
 import { bookingStatuses, extraUnits } from "@yacht-charter/rules";
 import * as z from "zod";
-import {
-  bookingDetailSchema,
-  bookingSummarySchema,
-  calendarRowSchema,
-  yachtStaySchema,
-} from "../booking-views.ts";
+import { bookingDetailSchema, bookingSummarySchema } from "../booking-views.ts";
 import * as field from "../fields.ts";
 import { limits } from "../limits.ts";
+import { calendarRowSchema, yachtStaySchema } from "../stay-views.ts";
 import { EVERY_ROLE, OPERATORS, type RouteSpec } from "../route.ts";
 
 export const extraInput = z.object({
@@ -113,11 +109,9 @@ export const bookingRoutes = {
     summary:
       "Edit or move a booking, or extend an option. Never changes status",
     access: OPERATORS,
-    body: bookingTermsInput
-      .partial()
-      .extend({
-        version: z.int("Give the version that the booking was read at."),
-      }),
+    body: bookingTermsInput.partial().extend({
+      version: z.int("Give the version that the booking was read at."),
+    }),
     reply: bookingDetailSchema,
   },
   confirmBooking: {

@@ -4,7 +4,8 @@ import { listPrice } from "../pricing.ts";
 import type { AgentLink } from "../records/agent.ts";
 import type { Booking, BookingTerms } from "../records/booking.ts";
 import type { Yacht } from "../records/yacht.ts";
-import { invalidField, Refusal } from "../refusal.ts";
+import { found, invalidField, Refusal } from "../refusal.ts";
+import { fleetSeenBy } from "../visibility.ts";
 import { withDeposit, withDraft } from "./documents.ts";
 import { logged, type Ledger, type Occasion } from "./ledger.ts";
 import { settled } from "./settle.ts";
@@ -45,6 +46,8 @@ export function requestOption(
   parties: Parties & { agent: AgentLink; openOptions: number },
   occasion: Occasion,
 ): Ledger {
+  // To an agent, an inactive yacht does not exist.
+  found(fleetSeenBy("agent", [parties.yacht])[0], "yacht");
   if (input.startDate < occasion.today)
     throw invalidField("startDate", "The start date has passed.");
   if (parties.openOptions >= parties.agent.maxOpenOptions)

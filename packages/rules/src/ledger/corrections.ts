@@ -8,6 +8,7 @@ import { checkRoomForInvoice, checkTakesInvoices } from "./invoicing.ts";
 import {
   invoiceIn,
   logged,
+  newest,
   put,
   revised,
   type Ledger,
@@ -109,7 +110,7 @@ export function creditInvoice(
   );
   if (credit.reinvoice || ledger.booking.status === "cancelled")
     return settled(ledger);
-  const reductions = ledger.invoices.slice(-1).flatMap((note) => note.lines);
+  const reductions = newest(ledger.invoices).lines;
   return settled(
     revised(
       ledger,

@@ -166,7 +166,7 @@ export function withDeposit(ledger: Ledger, occasion: Occasion): Ledger {
 }
 
 /** The printed details that may be filled in once after issue, and their names in the history. */
-const fillableDetails = {
+export const fillableDetails = {
   seller: { address: "address", taxId: "tax id", iban: "IBAN", bic: "BIC" },
   buyer: { address: "address", taxId: "tax id" },
 } as const;
@@ -175,7 +175,7 @@ const fillableDetails = {
 export function withBlanksFilled(ledger: Ledger, occasion: Occasion): Ledger {
   const current = snapshotOf(ledger, occasion);
   return ledger.invoices
-    .filter((invoice) => invoice.issueDate !== null)
+    .filter(({ status, kind }) => status !== "void" && kind !== "imported")
     .reduce((next, invoice) => {
       const { seller, buyer } = invoice.snapshot;
       const ofSeller = blanksIn(seller, current.seller, fillableDetails.seller);

@@ -89,6 +89,11 @@ export function put<T extends { id: string }>(
     : [...records, record];
 }
 
+/** The record that the last action added. */
+export function newest<T>(records: readonly T[]): T {
+  return found(records.at(-1), "record");
+}
+
 export function invoiceIn(
   ledger: Pick<Ledger, "invoices">,
   invoiceId: string,

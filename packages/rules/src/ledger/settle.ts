@@ -93,8 +93,10 @@ function updated<T extends object>(record: T, values: Partial<T>): T {
     : { ...record, ...values };
 }
 
-const hasPassed = (dueDate: PlainDate | null, today: PlainDate): boolean =>
-  dueDate !== null && dueDate < today;
+export const hasPassed = (
+  dueDate: PlainDate | null,
+  today: PlainDate,
+): boolean => dueDate !== null && dueDate < today;
 
 export function paymentStatusOn(
   today: PlainDate,

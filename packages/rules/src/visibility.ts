@@ -1,0 +1,43 @@
+import type { PlainDate } from "./dates.ts";
+import { foldText } from "./format.ts";
+import type { Booking } from "./records/booking.ts";
+import type { Role } from "./records/company.ts";
+import type { Yacht } from "./records/yacht.ts";
+import { found } from "./refusal.ts";
+
+/** Who is looking, and on which day. Owners and staff have no link. */
+export interface Viewer {
+  agentLinkId: string | null;
+  today: PlainDate;
+}
+
+export function maySee(
+  viewer: Viewer,
+  booking: Pick<Booking, "agentLinkId">,
+): boolean {
+  return (
+    viewer.agentLinkId === null || viewer.agentLinkId === booking.agentLinkId
+  );
+}
+
+/** To an agent, someone else's booking does not exist. */
+export function checkVisibleTo(viewer: Viewer, booking: Booking): void {
+  found(maySee(viewer, booking) ? booking : null, "booking");
+}
+
+const byName = new Intl.Collator("en", { numeric: true });
+
+/** By name. Nobody sees deleted yachts, and agents see only active ones. */
+export function fleetSeenBy(role: Role, yachts: readonly Yacht[]): Yacht[] {
+  return yachts
+    .filter((yacht) => !yacht.deleted && (yacht.active || role !== "agent"))
+    .sort((a, b) => byName.compare(a.name, b.name));
+}
+
+/** What a search for a booking looks in. An agent searches it too, so it holds only what they may see. */
+export function bookingSearchText({
+  clientName,
+  reference,
+}: Pick<Booking, "clientName" | "reference">): string {
+  return foldText(`${clientName} ${reference}`);
+}
