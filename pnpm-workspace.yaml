@@ -5,7 +5,7 @@ packages:
 
 catalog:
   date-fns: ^4.4.0
-  fast-check: ^4.3.0
+  fast-check: ^4.11.1
   vitest: ~4.1.12
   zod: ^4.7.3
 
