@@ -1,0 +1,3 @@
+import { buildWorkers, bundle } from "./bundle.ts";
+
+await Promise.all([bundle("main.ts"), buildWorkers()]);
