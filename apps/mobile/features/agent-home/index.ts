@@ -1,0 +1,1 @@
+export { AgentBookingScreen } from "./agent-booking-screen";
