@@ -1,0 +1,122 @@
+import type { InvoiceView } from "@yacht-charter/protocol";
+import { isIssued, negate, subtract, totalsByRate } from "@yacht-charter/rules";
+import { Fragment, type ReactElement } from "react";
+import {
+  Card,
+  Divider,
+  KeyValue,
+  Notice,
+  ProgressBar,
+  Section,
+  Text,
+} from "@/components/ui";
+import { invoiceDetail as t, invoiceKindLabels } from "@/lib/strings/invoicing";
+import { useFormat } from "@/lib/use-format";
+import { useToday } from "@/lib/use-today";
+import { dueText } from "./invoice-standing";
+
+interface Props {
+  invoice: InvoiceView;
+}
+
+const isPayable = (invoice: InvoiceView): boolean =>
+  isIssued(invoice) && invoice.kind !== "credit_note";
+
+/** The figure that matters: what is left to pay, or else the amount. */
+export function InvoiceHero({ invoice }: Props): ReactElement {
+  const format = useFormat();
+  const today = useToday();
+  if (invoice.status === "void")
+    return (
+      <Notice
+        title={t.voidedBy(invoice.voidedBy ?? "")}
+        message={invoice.reason}
+      />
+    );
+
+  const payable = isPayable(invoice);
+  const owed = subtract(invoice.amount, invoice.creditedAmount);
+  const { balance, dueDate, paidAmount } = invoice;
+  return (
+    <Card hero>
+      <Text variant="label" color="onHero">
+        {payable ? t.balance : invoiceKindLabels[invoice.kind]}
+      </Text>
+      <Text variant="display" color="onHero">
+        {format.money(payable ? balance : invoice.amount)}
+      </Text>
+      {payable && (
+        <>
+          <ProgressBar
+            color="onHero"
+            label={t.progress}
+            value={owed > 0 ? paidAmount / owed : 1}
+          />
+          <Text variant="caption" color="onHero">
+            {t.paidOf(format.money(paidAmount), format.money(owed))}
+            {balance > 0 && dueDate && ` · ${dueText(dueDate, format, today)}`}
+          </Text>
+        </>
+      )}
+    </Card>
+  );
+}
+
+export function InvoiceParticulars({ invoice }: Props): ReactElement {
+  const format = useFormat();
+  const { issueDate, dueDate } = invoice;
+  return (
+    <Card>
+      <KeyValue label={t.billedTo} value={invoice.snapshot.buyer.name} />
+      {issueDate && (
+        <KeyValue label={t.issueDate} value={format.date(issueDate)} />
+      )}
+      {dueDate && (
+        <KeyValue
+          label={t.dueDate}
+          value={format.date(dueDate)}
+          color={invoice.overdue ? "danger" : undefined}
+        />
+      )}
+      {invoice.kind === "credit_note" && (
+        <KeyValue label={t.reason} value={invoice.reason} />
+      )}
+    </Card>
+  );
+}
+
+export function InvoiceLines({ invoice }: Props): ReactElement {
+  const { money } = useFormat();
+  const rates = totalsByRate(invoice.lines);
+  return (
+    <Section title={t.lines}>
+      <Card>
+        {invoice.lines.map(({ label, amount, taxRatePct }, index) => (
+          <KeyValue
+            key={index}
+            label={rates.length > 1 ? t.lineAt(label, taxRatePct) : label}
+            value={money(amount)}
+          />
+        ))}
+        <Divider />
+        {rates.map(({ taxRatePct, net, tax }) => (
+          <Fragment key={taxRatePct}>
+            <KeyValue label={t.netAt(taxRatePct)} value={money(net)} />
+            <KeyValue label={t.taxAt(taxRatePct)} value={money(tax)} />
+          </Fragment>
+        ))}
+        <Divider />
+        <KeyValue strong label={t.amount} value={money(invoice.amount)} />
+        {invoice.creditedAmount > 0 && (
+          <KeyValue
+            label={t.credited}
+            value={money(negate(invoice.creditedAmount))}
+          />
+        )}
+        {isPayable(invoice) && (
+          <KeyValue label={t.paid} value={money(invoice.paidAmount)} />
+        )}
+      </Card>
+    </Section>
+  );
+}
