@@ -1,1 +1,4 @@
-export {};
+export * from "./alternatives.ts";
+export * from "./hints.ts";
+export * from "./quote.ts";
+export * from "./returning-clients.ts";
