@@ -7,6 +7,7 @@ import {
   type Tokens,
 } from "@yacht-charter/protocol";
 import { ApiError } from "./errors.ts";
+import { KnownReplies } from "./known-replies.ts";
 import {
   exchange,
   type Download,
@@ -45,6 +46,8 @@ const isUnauthorized = (error: unknown): boolean =>
   error instanceof ApiError && error.code === "unauthorized";
 
 export class ApiClient {
+  /** Clear these at sign-out: they may name clients. */
+  readonly knownReplies = new KnownReplies();
   private refreshing: Promise<void> | null = null;
 
   constructor(readonly options: ApiClientOptions) {}
@@ -56,10 +59,15 @@ export class ApiClient {
   ): Promise<CallResult<Name>> {
     const { tokens } = this.options;
     const send = (accessToken?: string): Promise<CallResult<Name>> =>
-      exchange(this.options, name, {
-        ...(request as OutgoingRequest),
-        accessToken,
-      }) as Promise<CallResult<Name>>;
+      exchange(
+        this.options,
+        name,
+        {
+          ...(request as OutgoingRequest),
+          accessToken,
+        },
+        this.knownReplies,
+      ) as Promise<CallResult<Name>>;
     if (routes[name].access === "open") return send();
 
     const used = tokens.get();

@@ -6,7 +6,9 @@ import {
 } from "@yacht-charter/protocol";
 import type { RefusalCode } from "@yacht-charter/rules";
 import { ApiError, OfflineError } from "./errors.ts";
+import type { KnownReplies } from "./known-replies.ts";
 
+const NOT_MODIFIED = 304;
 const TIMEOUT_MS = 12_000;
 const FILE_TIMEOUT_MS = 180_000;
 
@@ -37,6 +39,7 @@ export async function exchange(
   options: TransportOptions,
   name: RouteName,
   request: OutgoingRequest,
+  known: KnownReplies,
 ): Promise<unknown> {
   const route: RouteSpec = routes[name];
   const send = options.fetch ?? fetch;
@@ -47,12 +50,18 @@ export async function exchange(
     () => abort.abort(),
     options.timeoutMs ?? usualTimeout,
   );
+  const url = options.baseUrl + pathOf(route, request);
+  const replyKey = `${route.method} ${url} ${request.companyId}`;
+  const earlier = known.get(replyKey);
   let response: Response;
   let text: string;
   try {
-    response = await send(options.baseUrl + pathOf(route, request), {
+    response = await send(url, {
       method: route.method,
-      headers: headersOf(request),
+      headers: {
+        ...headersOf(request),
+        ...(earlier && { "If-None-Match": earlier.etag }),
+      },
       body:
         request.file?.bytes ??
         (request.body === undefined ? undefined : JSON.stringify(request.body)),
@@ -67,10 +76,14 @@ export async function exchange(
     clearTimeout(timer);
   }
 
+  if (earlier && response.status === NOT_MODIFIED)
+    return parseJson(earlier.text);
   const reply = parseJson(text);
   if (!response.ok) throw errorOf(name, response.status, reply);
   // A marina's Wi-Fi login page answers 200 in the server's place.
   if (route.reply && reply === undefined) throw new OfflineError();
+  const etag = response.headers.get("ETag");
+  if (etag && route.method === "GET") known.keep(replyKey, { etag, text });
   return reply;
 }
 

@@ -1,7 +1,7 @@
 import { ApiError } from "@yacht-charter/client";
 import type { ReactElement, ReactNode } from "react";
 import { useOnline } from "@/lib/api/connection";
-import { messageOf } from "@/lib/api/error-message";
+import { isGone, messageOf } from "@/lib/api/error-message";
 import { common } from "@/lib/strings/common";
 import { EmptyState, Loading } from "./empty-state";
 
@@ -57,7 +57,7 @@ export function QueryState<Data>({
   query: QueryLike<Data>;
   children: (data: Data) => ReactNode;
 }): ReactElement {
-  return query.data === undefined ? (
+  return query.data === undefined || isGone(query.error) ? (
     <QueryFallback query={query} />
   ) : (
     <>{children(query.data)}</>

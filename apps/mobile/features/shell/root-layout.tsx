@@ -12,9 +12,12 @@ import { useColorScheme } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { OverlayHost, usePalette } from "@/components/ui";
 import { queryClient } from "@/lib/api";
+import { buildSettings } from "@/lib/build-settings";
+import { startCrashReports } from "@/lib/crash-reports";
 import { useSession } from "@/lib/session";
 import { useStartup } from "./use-startup";
 
+startCrashReports(buildSettings().sentryDsn);
 void SplashScreen.preventAutoHideAsync();
 
 export function RootLayout(): ReactElement {

@@ -8,13 +8,16 @@ import {
   type CallResult,
 } from "@yacht-charter/client";
 import type { RouteName } from "@yacht-charter/protocol";
-import { setMe, tokenStore } from "../session/state";
+import { reportFailedCall } from "../crash-reports";
+import { session, setMe, tokenStore } from "../session/state";
 import { serverAddress } from "./server-address";
 
 export const api = new ApiClient({
   baseUrl: serverAddress(),
   tokens: tokenStore,
 });
+
+session.subscribe(() => api.knownReplies.clear());
 
 /** Every call goes through here, so that each one tells the app about its connection and access. */
 export async function callApi<Name extends RouteName>(
@@ -25,6 +28,7 @@ export async function callApi<Name extends RouteName>(
     return await api.call(name, ...([request] as CallArguments<Name>));
   } catch (error) {
     if (error instanceof OfflineError) onlineManager.setOnline(false);
+    if (error instanceof ApiError) reportFailedCall(error);
     // The role may have changed, or the access may be gone.
     if (error instanceof ApiError && error.status === 403 && name !== "getMe")
       refreshMeQuietly();

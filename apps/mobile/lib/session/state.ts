@@ -2,7 +2,6 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { replaceEqualDeep } from "@tanstack/react-query";
 import type { TokenStore } from "@yacht-charter/client";
 import type { Me, Membership, Tokens } from "@yacht-charter/protocol";
-import { queryClient } from "../api/query-client";
 import { createStore } from "../store";
 import { tokenVault } from "./token-vault";
 
@@ -26,7 +25,6 @@ export const tokenStore: TokenStore = {
     tokens = next;
     if (next) return tokenVault.write(JSON.stringify(next));
     session.set(SIGNED_OUT);
-    queryClient.clear();
     await Promise.all([
       tokenVault.clear(),
       AsyncStorage.removeItem(SESSION_KEY),
