@@ -10,6 +10,7 @@ import {
   themedStyles,
   type IconName,
 } from "@/components/ui";
+import { useOpenRequestCount } from "@/features/agents/use-open-request-count";
 import { useMembership } from "@/lib/session";
 import { shellText } from "@/lib/strings/shell";
 
@@ -60,7 +61,7 @@ function TabBar({
 }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   const agent = useMembership().role === "agent";
-  const waiting = 0;
+  const waiting = useOpenRequestCount();
   const focused = state.routes[state.index]?.name;
   // An agent reaches a yacht's weeks from Fleets.
   const current = agent && focused === "yachts" ? "fleets" : focused;
