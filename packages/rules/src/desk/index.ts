@@ -1,1 +1,4 @@
-export {};
+export * from "./free-nights.ts";
+export * from "./handovers.ts";
+export * from "./sales.ts";
+export * from "./season-copies.ts";
