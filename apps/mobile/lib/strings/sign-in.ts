@@ -26,7 +26,7 @@ export const createCompanyText = {
   name: "Company name",
   currency: "Currency",
   prefix: "Invoice prefix",
-  prefixHint: (number: string): string => `First invoice: ${number}`,
+  prefixHint: (number: string): string => `As in ${number}`,
   taxRate: "Tax rate",
   taxHint: "Your prices include it.",
   timeZone: "Time zone",

@@ -1,14 +1,15 @@
 import { formatDate, type PlainDate } from "@yacht-charter/rules";
 import { useState, type ReactElement } from "react";
 import { useController, type FieldValues } from "react-hook-form";
+import { View } from "react-native";
+import { common } from "@/lib/strings/common";
+import { Button } from "../button";
 import { Chip, ChipRow } from "../chip";
-import { Column } from "../layout";
+import { Column, Split } from "../layout";
 import { DateSheet } from "../overlays/date-sheet";
 import { PickerSheet, type Choice } from "../overlays/picker-sheet";
 import { Sheet } from "../overlays/sheet";
 import { Text } from "../text";
-import { common } from "@/lib/strings/common";
-import { Button } from "../button";
 import { FieldFrame, PressField, type FieldProps } from "./field-box";
 
 export interface SelectFieldProps<
@@ -130,6 +131,9 @@ export function DateField<Values extends FieldValues, Output>({
 
 const twoDigits = (value: number): string => String(value).padStart(2, "0");
 const HOURS = Array.from({ length: 24 }, (_, hour) => twoDigits(hour));
+const HOUR_ROWS = [0, 4, 8, 12, 16, 20].map((first) =>
+  HOURS.slice(first, first + 4),
+);
 const MINUTES = ["00", "15", "30", "45"];
 
 /** `HH:mm`. */
@@ -168,11 +172,15 @@ export function TimeField<Values extends FieldValues, Output>({
         >
           <Column gap="xs">
             <Text variant="label">{common.hour}</Text>
-            <ChipRow wrap>
-              {HOURS.map((other) => chipOf(`${other}:${minute}`))}
-            </ChipRow>
+            <View>
+              {HOUR_ROWS.map((hours) => (
+                <Split key={hours[0]}>
+                  {hours.map((other) => chipOf(`${other}:${minute}`))}
+                </Split>
+              ))}
+            </View>
             <Text variant="label">{common.minutes}</Text>
-            <ChipRow wrap>
+            <Split>
               {MINUTES.map((other) => (
                 <Chip
                   key={other}
@@ -181,7 +189,7 @@ export function TimeField<Values extends FieldValues, Output>({
                   onPress={() => field.onChange(`${hour}:${other}`)}
                 />
               ))}
-            </ChipRow>
+            </Split>
           </Column>
           <Button label={common.done} onPress={() => setOpen(false)} />
         </Sheet>

@@ -1,0 +1,2 @@
+// Metro finds this preset by itself. Jest needs it named.
+module.exports = { presets: ["babel-preset-expo"] };

@@ -1,0 +1,5 @@
+export { screen, waitFor, within } from "@testing-library/react-native";
+export { StandIn } from "@yacht-charter/stand-in";
+export * from "./app";
+export { complaints } from "./complaints";
+export { device } from "./device";
