@@ -1,1 +1,2 @@
-export {};
+export * from "./invitations.ts";
+export * from "./members.ts";
