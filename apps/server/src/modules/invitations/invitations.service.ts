@@ -1,0 +1,90 @@
+import { Inject, Injectable } from "@nestjs/common";
+import { forOperators } from "@yacht-charter/protocol";
+import {
+  addHours,
+  Refusal,
+  type Instant,
+  type Role,
+} from "@yacht-charter/rules";
+import type { Caller, SignedIn } from "../../common/access/caller.ts";
+import { Clock } from "../../common/clock.ts";
+import { Database } from "../../common/database/database.ts";
+import { Mailer } from "../../common/mail/mailer.ts";
+import { publicUrl, SETTINGS, type Settings } from "../../common/settings.ts";
+import {
+  CompanyWrites,
+  systemActor,
+} from "../../common/writes/company-writes.ts";
+import { InvitationsRepository } from "./invitations.repository.ts";
+
+const INVITATION_DAYS = 14;
+const INVITED_AS: Record<Role, string> = {
+  owner: "an owner",
+  staff: "a member of staff",
+  agent: "an agent",
+};
+
+/** Invitations of staff and agents alike. They match the verified email, so the link itself grants nothing. */
+@Injectable()
+export class InvitationsService {
+  constructor(
+    @Inject(SETTINGS) private readonly settings: Settings,
+    private readonly repository: InvitationsRepository,
+    private readonly database: Database,
+    private readonly writes: CompanyWrites,
+    private readonly mailer: Mailer,
+    private readonly clock: Clock,
+  ) {}
+
+  /** Call it after the commit. False means that no mail went out; the invitation stands all the same. */
+  async send({ company }: Caller, email: string, role: Role): Promise<boolean> {
+    const path = `invitation?email=${encodeURIComponent(email)}`;
+    const webLink = `${publicUrl(this.settings)}/app/${path}`;
+    if (!this.mailer.isConfigured)
+      console.log(`Invitation link for ${email}: ${webLink}`);
+    try {
+      await this.mailer.sendFor(company, {
+        to: email,
+        subject: `${company.name} invites you to Yacht Charter`,
+        text: [
+          `${company.name} has invited you as ${INVITED_AS[role]}. To accept, sign in with this email address within ${INVITATION_DAYS} days.`,
+          `In a browser: ${webLink}`,
+          `In the app: yachtcharter://${path}`,
+        ].join("\n\n"),
+      });
+      return true;
+    } catch (error) {
+      if (error instanceof Refusal) return false;
+      throw error;
+    }
+  }
+
+  async acceptPending(user: SignedIn): Promise<void> {
+    const cutoff = this.cutoff();
+    for (const company of await this.repository.companiesInviting(
+      this.database,
+      user.email,
+      cutoff,
+    ))
+      await this.writes.run({ company, email: user.email }, async (write) => {
+        this.repository.accept(write, user, cutoff);
+        write.announce(forOperators({ type: "access.changed" }));
+      });
+  }
+
+  async expireLapsed(): Promise<void> {
+    const cutoff = this.cutoff();
+    for (const company of await this.repository.companiesWithLapsed(
+      this.database,
+      cutoff,
+    ))
+      await this.writes.run(systemActor(company), async (write) => {
+        this.repository.expire(write, cutoff);
+        write.announce(forOperators({ type: "access.changed" }));
+      });
+  }
+
+  private cutoff(): Instant {
+    return addHours(this.clock.now(), -24 * INVITATION_DAYS);
+  }
+}
