@@ -1,4 +1,5 @@
 import * as z from "zod";
+import { StartUpError } from "./start-up-error.ts";
 
 const wholeNumber = (min: number, max: number): z.ZodCoercedNumber => {
   const hint = `must be a whole number from ${min} to ${max}`;
@@ -32,9 +33,6 @@ const settingsSchema = z.object({
 export type Settings = z.infer<typeof settingsSchema>;
 export const SETTINGS = Symbol("settings");
 
-/** A reason not to start, in one line for whoever runs the server. */
-export class StartupError extends Error {}
-
 export function readSettings(
   environment: Record<string, string | undefined>,
 ): Settings {
@@ -42,7 +40,7 @@ export function readSettings(
   const result = settingsSchema.safeParse(Object.fromEntries(given));
   if (result.success) return result.data;
   const [issue] = result.error.issues;
-  throw new StartupError(`${issue?.path.join("")} ${issue?.message}.`);
+  throw new StartUpError(`${issue?.path.join("")} ${issue?.message}.`);
 }
 
 export function publicUrl({ PUBLIC_URL, HOST, PORT }: Settings): string {

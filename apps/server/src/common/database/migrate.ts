@@ -1,12 +1,12 @@
 import { readdir, readFile } from "node:fs/promises";
-import { StartupError } from "../settings.ts";
+import { join } from "node:path";
+import { migrationsDir } from "../../paths.ts";
+import { StartUpError } from "../start-up-error.ts";
 import type { Database } from "./database.ts";
-
-const MIGRATIONS = new URL("../../../../../infra/migrations/", import.meta.url);
 
 /** Applies what is missing, all or nothing. Servers that start together take turns. */
 export async function migrate(database: Database): Promise<void> {
-  const known = (await readdir(MIGRATIONS))
+  const known = (await readdir(migrationsDir))
     .filter((name) => /^V\d{4}__.+\.sql$/.test(name))
     .sort();
   await database.transaction(async (sql) => {
@@ -19,12 +19,12 @@ export async function migrate(database: Database): Promise<void> {
     ).map(({ name }) => name);
     const unknown = applied.find((name) => !known.includes(name));
     if (unknown)
-      throw new StartupError(
+      throw new StartUpError(
         `The database is newer than this server (it has ${unknown}). Upgrade the server.`,
       );
 
     for (const name of known.filter((each) => !applied.includes(each))) {
-      await sql.rows(await readFile(new URL(name, MIGRATIONS), "utf8"));
+      await sql.rows(await readFile(join(migrationsDir, name), "utf8"));
       await sql.rows("INSERT INTO migrations VALUES ($1)", [name]);
     }
   });

@@ -1,12 +1,18 @@
-import { StartupError, type Settings } from "../settings.ts";
+import type { Settings } from "../settings.ts";
 import { Database } from "./database.ts";
+import { openEmbeddedEngine } from "./embedded/embedded-engine.ts";
 import { migrate } from "./migrate.ts";
 import { postgresEngine } from "./postgres-engine.ts";
 
-export async function openDatabase(settings: Settings): Promise<Database> {
-  if (!settings.DATABASE_URL)
-    throw new StartupError("DATABASE_URL must be set.");
-  const database = new Database(postgresEngine(settings.DATABASE_URL));
+export async function openDatabase({
+  DATABASE_URL,
+  DATA_DIR,
+}: Settings): Promise<Database> {
+  const database = new Database(
+    DATABASE_URL
+      ? postgresEngine(DATABASE_URL)
+      : await openEmbeddedEngine(DATA_DIR),
+  );
   await migrate(database);
   return database;
 }
