@@ -1,0 +1,32 @@
+import { themedStyles } from "@/components/ui";
+import { DATES_HEIGHT } from "./timeline";
+
+export const LABEL_INSET = 6;
+
+export const useFrameStyles = themedStyles((colors) => ({
+  fill: { flex: 1 },
+  row: { flexDirection: "row" },
+  top: {
+    height: DATES_HEIGHT,
+    flexDirection: "row",
+    backgroundColor: colors.card,
+    borderColor: colors.border,
+    borderTopWidth: 1,
+    borderBottomWidth: 1,
+  },
+  side: {
+    backgroundColor: colors.card,
+    borderColor: colors.border,
+    borderRightWidth: 1,
+  },
+  lanes: { backgroundColor: colors.card },
+  label: {
+    flex: 1,
+    alignSelf: "flex-start",
+    maxWidth: "100%",
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 3,
+    paddingLeft: LABEL_INSET,
+  },
+}));

@@ -1,0 +1,119 @@
+import {
+  createContext,
+  use,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  type CSSProperties,
+  type ReactElement,
+} from "react";
+import {
+  StyleSheet,
+  View,
+  type GestureResponderEvent,
+  type ViewStyle,
+} from "react-native";
+import { calendarText } from "@/lib/strings/calendar";
+import type { GridFrameProps, PinnedLabelProps } from "./grid-frame-props";
+import { useFrameStyles } from "./grid-frame-styles";
+import { DATES_HEIGHT } from "./timeline";
+
+const NameWidth = createContext(0);
+
+/** One browser scroller with sticky edges: touch, wheel, trackpad and keys all move it with no script. */
+export function GridFrame({
+  ref,
+  width,
+  height,
+  nameWidth,
+  initialX,
+  onScroll,
+  corner,
+  dates,
+  names,
+  children,
+}: GridFrameProps): ReactElement {
+  const styles = useFrameStyles();
+  const scroller = useRef<HTMLDivElement>(null);
+  useImperativeHandle(ref, () => ({
+    scrollToX: (left, animated) =>
+      scroller.current?.scrollTo({
+        left,
+        behavior: animated ? "smooth" : "instant",
+      }),
+  }));
+  useLayoutEffect(() => {
+    scroller.current?.scrollTo({ left: initialX });
+  }, [initialX]);
+
+  const side = [styles.side, own.stickLeft, { width: nameWidth }];
+  return (
+    <div
+      ref={scroller}
+      data-testid="calendar-scroller"
+      role="region"
+      aria-label={calendarText.grid}
+      tabIndex={0}
+      onScroll={({ currentTarget }) =>
+        onScroll({ x: currentTarget.scrollLeft, y: currentTarget.scrollTop })
+      }
+      style={{ ...SCROLLER, scrollPaddingLeft: nameWidth }}
+    >
+      <View style={{ width: nameWidth + width }}>
+        <View style={[styles.top, own.stickTop]}>
+          <View style={side}>{corner}</View>
+          <View style={styles.fill}>{dates}</View>
+        </View>
+        <View style={[styles.row, { height }]}>
+          <View style={side}>{names}</View>
+          <View style={[styles.fill, styles.lanes]}>
+            <NameWidth value={nameWidth}>{children}</NameWidth>
+          </View>
+        </View>
+      </View>
+    </div>
+  );
+}
+
+export function PinnedLabel({
+  width,
+  children,
+}: PinnedLabelProps): ReactElement {
+  const { label } = useFrameStyles();
+  // The negative margin lets it slide past the bar's end, so that its end is cut and not its start.
+  const travel = { left: use(NameWidth), marginRight: -width };
+  return (
+    <View style={own.clip}>
+      <View style={[label, own.sticky, travel]}>{children}</View>
+    </View>
+  );
+}
+
+/** How far into its target a press landed. A key press has no position. */
+export function pressX({ nativeEvent }: GestureResponderEvent): number {
+  return nativeEvent instanceof MouseEvent && nativeEvent.detail > 0
+    ? nativeEvent.offsetX
+    : 0;
+}
+
+const SCROLLER: CSSProperties = {
+  position: "absolute",
+  inset: 0,
+  overflow: "auto",
+  // A sideways swipe must not turn into the browser's Back.
+  overscrollBehavior: "none",
+  overflowAnchor: "none",
+  scrollbarWidth: "thin",
+  scrollPaddingTop: DATES_HEIGHT,
+};
+
+// React Native's types lack these two CSS values, which react-native-web passes on.
+const sticky = { position: "sticky" } as unknown as ViewStyle;
+const clipped = { overflow: "clip" } as unknown as ViewStyle;
+
+const own = StyleSheet.create({
+  sticky,
+  stickTop: { ...sticky, top: 0, zIndex: 2 },
+  stickLeft: { ...sticky, left: 0, zIndex: 1 },
+  clip: { ...clipped, flex: 1 },
+});

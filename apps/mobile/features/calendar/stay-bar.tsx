@@ -1,0 +1,130 @@
+import type { CalendarRow } from "@yacht-charter/protocol";
+import type { Instant } from "@yacht-charter/rules";
+import { radius } from "@yacht-charter/theme";
+import { router } from "expo-router";
+import { memo, type ReactElement } from "react";
+import { Text, View } from "react-native";
+import { fonts, Tappable, themedStyles, usePalette } from "@/components/ui";
+import { calendarText } from "@/lib/strings/calendar";
+import { deskText } from "@/lib/strings/desk";
+import { useNow } from "@/lib/use-today";
+import { useGrid } from "./grid-context";
+import { PinnedLabel } from "./grid-frame";
+import { barColors, stayName } from "./stay-looks";
+import { MAX_TEXT_SCALE, ROW_HEIGHT, spanOf } from "./timeline";
+
+const BAR_HEIGHT = 32;
+const SLANT = 7;
+const GAP = 2;
+const MARGIN = (ROW_HEIGHT - BAR_HEIGHT) / 2;
+const INSET = (SLANT + GAP) / 2;
+
+interface StayBarProps {
+  stay: CalendarRow;
+  yachtName: string;
+}
+
+export const StayBar = memo(function StayBar(props: StayBarProps) {
+  const expiry = props.stay.status === "option" && props.stay.optionExpiresAt;
+  return expiry ? <ExpiringBar {...props} at={expiry} /> : <Bar {...props} />;
+});
+
+/** Only options follow the clock. */
+function ExpiringBar({
+  at,
+  ...props
+}: StayBarProps & { at: Instant }): ReactElement {
+  return <Bar {...props} timeLeft={deskText.timeLeft(at, useNow())} />;
+}
+
+function Bar({
+  stay,
+  yachtName,
+  timeLeft,
+}: StayBarProps & { timeLeft?: string }): ReactElement {
+  const styles = useStyles();
+  const { timeline, format } = useGrid();
+  const { fill, text } = barColors(usePalette(), stay.status);
+  const span = spanOf(timeline, stay);
+  const body = { left: span.left + INSET, width: span.width - 2 * INSET };
+  const name = stayName(stay);
+  const spoken = [
+    name,
+    (stay.clientName || stay.reason) && stay.status,
+    yachtName,
+    format.range(stay),
+    timeLeft,
+    stay.overdue && calendarText.paymentOverdue,
+  ]
+    .filter(Boolean)
+    .join(", ");
+  const look = {
+    "aria-label": spoken,
+    style: [styles.bar, body, { backgroundColor: fill }],
+  };
+  const content = (
+    <>
+      <View style={[styles.bow, { borderBottomColor: fill }]} />
+      <View style={[styles.stern, { borderTopColor: fill }]} />
+      <PinnedLabel {...body}>
+        {stay.overdue && (
+          <Text allowFontScaling={false} style={styles.overdue}>
+            !
+          </Text>
+        )}
+        <Text
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          style={[styles.label, { color: text }]}
+        >
+          {timeLeft ? `${name} · ${timeLeft}` : name}
+        </Text>
+      </PinnedLabel>
+    </>
+  );
+  return stay.id ? (
+    <Tappable
+      {...look}
+      hitSlop={{ top: MARGIN, bottom: MARGIN, left: INSET, right: INSET }}
+      onPress={() => router.push(`/bookings/${stay.id}`)}
+    >
+      {content}
+    </Tappable>
+  ) : (
+    <View {...look} accessible role="img">
+      {content}
+    </View>
+  );
+}
+
+// The slanted ends are border triangles, because Android does not draw a skew.
+const useStyles = themedStyles((colors) => ({
+  bar: { position: "absolute", top: MARGIN, height: BAR_HEIGHT },
+  bow: {
+    position: "absolute",
+    left: 0.5 - SLANT,
+    borderLeftWidth: SLANT,
+    borderLeftColor: "transparent",
+    borderBottomWidth: BAR_HEIGHT,
+  },
+  stern: {
+    position: "absolute",
+    right: 0.5 - SLANT,
+    borderRightWidth: SLANT,
+    borderRightColor: "transparent",
+    borderTopWidth: BAR_HEIGHT,
+  },
+  label: { flexShrink: 1, fontFamily: fonts.semibold, fontSize: 12.5 },
+  overdue: {
+    flexShrink: 0,
+    width: 16,
+    lineHeight: 16,
+    overflow: "hidden",
+    borderRadius: radius.pill,
+    textAlign: "center",
+    fontFamily: fonts.bold,
+    fontSize: 12,
+    color: colors.tones.danger.text,
+    backgroundColor: colors.tones.danger.fill,
+  },
+}));
