@@ -1,0 +1,1 @@
+export { DeleteCompanyScreen as default } from "@/features/settings/delete-company-screen";
