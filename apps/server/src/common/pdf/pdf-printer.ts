@@ -1,0 +1,32 @@
+import { Injectable, Module, type OnApplicationShutdown } from "@nestjs/common";
+import { Piscina } from "piscina";
+import { workerFile } from "../../paths.ts";
+import type { PdfDocument } from "./document.ts";
+
+const IDLE_MS = 5 * 60_000;
+
+/**
+ * Draws PDFs in a thread, so that other requests never wait for one. The thread
+ * starts when it is needed and ends when idle, and with it pdfkit's memory.
+ */
+@Injectable()
+export class PdfPrinter implements OnApplicationShutdown {
+  private readonly threads = new Piscina<PdfDocument, Uint8Array>({
+    filename: workerFile("pdf"),
+    minThreads: 0,
+    maxThreads: 1,
+    idleTimeout: IDLE_MS,
+    resourceLimits: { maxYoungGenerationSizeMb: 8 },
+  });
+
+  async print(document: PdfDocument): Promise<Buffer> {
+    return Buffer.from(await this.threads.run(document));
+  }
+
+  onApplicationShutdown(): Promise<void> {
+    return this.threads.destroy();
+  }
+}
+
+@Module({ providers: [PdfPrinter], exports: [PdfPrinter] })
+export class PdfModule {}
