@@ -108,3 +108,20 @@ export function standingOf(
   ).length;
   return { rank, sharePct, agentCount, fleetBookedValue };
 }
+
+/** What one agent owes back does not lower what the operator owes the others. */
+export function agentsTogether({
+  items,
+  direct,
+  fleetBookedValue,
+}: Ranking): Ranking["direct"] & { commissionOwed: Money } {
+  const bookedValue = subtract(fleetBookedValue, direct.bookedValue);
+  return {
+    bookedValue,
+    bookingsCount: items.reduce((all, agent) => all + agent.bookingsCount, 0),
+    sharePct: percentageOf(bookedValue, fleetBookedValue),
+    commissionOwed: sum(
+      items.map((agent) => Math.max(0, agent.commissionOwed)),
+    ),
+  };
+}

@@ -1,1 +1,0 @@
-export { AgentBookingScreen } from "./agent-booking-screen";

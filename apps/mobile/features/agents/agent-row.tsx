@@ -1,0 +1,103 @@
+import {
+  agentNameOf,
+  type RankedAgent,
+  type ReportPeriod,
+} from "@yacht-charter/rules";
+import { radius, space } from "@yacht-charter/theme";
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import {
+  Column,
+  Inline,
+  Pill,
+  Tappable,
+  Text,
+  themedStyles,
+} from "@/components/ui";
+import { agentsText, agentStatusLooks } from "@/lib/strings/agents";
+import { useFormat } from "@/lib/use-format";
+
+const text = agentsText.list;
+
+export function AgentRow({
+  agent,
+  period,
+}: {
+  agent: RankedAgent;
+  period: ReportPeriod;
+}): ReactElement {
+  const styles = useStyles();
+  const { price } = useFormat();
+  const { id, rank, commissionOwed } = agent;
+  const name = agentNameOf(agent);
+  const status = agentStatusLooks[agent.status];
+  const value = price(agent.bookedValue);
+  const sales = text.sales(agent.bookingsCount, agent.sharePct);
+  const [owed, owedColor] =
+    commissionOwed > 0
+      ? ([text.owed(price(commissionOwed)), "warning"] as const)
+      : commissionOwed < 0
+        ? ([text.owes(price(-commissionOwed)), "danger"] as const)
+        : ([text.nothingOwed, "muted"] as const);
+  return (
+    <Tappable
+      aria-label={[
+        name,
+        status.label,
+        rank && text.rank(rank),
+        value,
+        sales,
+        owed,
+      ]
+        .filter(Boolean)
+        .join(", ")}
+      onPress={() =>
+        router.push({ pathname: "/agents/[id]", params: { id, ...period } })
+      }
+      style={styles.row}
+    >
+      <View style={styles.rank}>
+        <Text variant="caption" strong tabular>
+          {rank ?? "–"}
+        </Text>
+      </View>
+      <Column gap="xs" style={styles.fill}>
+        <Inline>
+          <Text strong numberOfLines={2} style={styles.fill}>
+            {name}
+          </Text>
+          <Text tabular>{value}</Text>
+        </Inline>
+        <Inline spread wrap gap="xs">
+          <Inline wrap>
+            <Pill {...status} />
+            {agent.bookingsCount > 0 && (
+              <Text variant="caption">
+                {text.sales(agent.bookingsCount, null)}
+              </Text>
+            )}
+          </Inline>
+          <Text variant="caption" tabular color={owedColor} style={styles.owed}>
+            {owed}
+          </Text>
+        </Inline>
+      </Column>
+    </Tappable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  row: { flexDirection: "row", gap: space.sm, paddingVertical: space.md },
+  fill: { flex: 1 },
+  owed: { marginLeft: "auto" },
+  rank: {
+    minWidth: 24,
+    minHeight: 24,
+    alignSelf: "flex-start",
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radius.pill,
+    backgroundColor: colors.sunken,
+  },
+}));
