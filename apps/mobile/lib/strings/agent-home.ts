@@ -1,6 +1,52 @@
 import { countOf } from "@yacht-charter/rules";
 
 export const agentHomeText = {
+  fleets: {
+    title: "Fleets",
+    operators: (count: number): string => countOf(count, "operator"),
+    availability: "Availability",
+    availabilityOf: (operator: string): string => `Availability of ${operator}`,
+    berths: (berths: number): string => countOf(berths, "berth"),
+    from: (price: string): string => `from ${price}`,
+    perWeek: "a week",
+    showAll: (count: number): string => `Show all ${count} yachts`,
+    noYachts: "This operator has no yachts on offer yet.",
+    noneTitle: "You are not an agent for anyone",
+    noneMessage: "An operator's fleet shows here once they invite you.",
+  },
+  request: {
+    title: "Request an option",
+    yacht: "Yacht",
+    clientName: "Client name",
+    guests: "Guests",
+    of: (berths: number): string => `of ${berths}`,
+    clientEmail: "Client email (optional)",
+    clientPhone: "Client phone (optional)",
+    listPrice: (nights: number): string =>
+      `List price, ${countOf(nights, "night")}`,
+    hint: (operator: string, hours: number): string =>
+      `The yacht is held for ${hours} hours. ${operator} reviews the price and confirms or declines, and you get an email.`,
+    taken: (yacht: string): string => `${yacht} is taken on these dates`,
+    send: "Send request",
+    sent: "Request sent",
+    noYachts: "No yachts to request",
+  },
+  myBookings: {
+    title: "My bookings",
+    request: "Request",
+    commissions: "Commission",
+    earned: (amount: string): string => `${amount} earned`,
+    owed: "owed to you",
+    owing: "you owe",
+    bookings: "Bookings",
+    bookingsWith: (operator: string): string => `Bookings with ${operator}`,
+    search: "Search by client or reference",
+    commissionIfConfirmed: (amount: string): string =>
+      `${amount} commission if confirmed`,
+    emptyTitle: "No bookings yet",
+    emptyMessage: "Find a free week and request it for your client.",
+    findWeek: "Find a free week",
+  },
   booking: {
     commission: "Your commission",
     commissionIfConfirmed: "Your commission, once confirmed",

@@ -7,12 +7,14 @@ import {
   rankedAgentSchema,
   salesSchema,
   standingSchema,
+  type AgentLink,
   type Payout,
   type Viewer,
 } from "@yacht-charter/rules";
 import * as z from "zod";
 import { bookingSummarySchema } from "../booking-views.ts";
 import * as field from "../fields.ts";
+import { forOperators, type Announcement } from "../live.ts";
 import { EVERY_ROLE, OPERATORS, type RouteSpec } from "../route.ts";
 
 export const agentTermsInput = z.object({
@@ -52,6 +54,14 @@ export function payoutSeenBy(viewer: Viewer, payout: Payout): PayoutView {
   return viewer.agentLinkId === null
     ? payout
     : agentsPayoutSchema.parse(payout);
+}
+
+/** Who hears that a link or its payouts changed. After a revocation, sockets check their access again. */
+export function agentAnnouncements({ id, status }: AgentLink): Announcement[] {
+  const changed = forOperators({ type: "agent.changed", agentLinkId: id }, id);
+  return status === "revoked"
+    ? [forOperators({ type: "access.changed" }), changed]
+    : [changed];
 }
 
 export const agentRoutes = {

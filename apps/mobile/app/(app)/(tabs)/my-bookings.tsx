@@ -1,0 +1,1 @@
+export { MyBookingsScreen as default } from "@/features/agent-home/my-bookings-screen";
