@@ -4,17 +4,28 @@ import type { Engine } from "./database.ts";
 
 const RECONNECT_MS = 500;
 
-export function postgresEngine(connectionString: string): Engine {
-  const config = {
-    connectionString,
-    connectionTimeoutMillis: 10_000,
-    keepAlive: true,
-  };
+const CONNECTION: pg.ClientConfig = {
+  application_name: "yacht-charter",
+  connectionTimeoutMillis: 10_000,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10_000,
+  // PostgreSQL itself is the watchdog: it frees the locks of a server that froze or lost its network.
+  idle_in_transaction_session_timeout: 20_000,
+  statement_timeout: 60_000,
+};
+
+export function postgresEngine(
+  connectionString: string,
+  connections: number,
+): Engine {
+  const config = { ...CONNECTION, connectionString };
   const pool = new pg.Pool({
     ...config,
-    max: 10,
+    max: connections,
+    // A connection keeps its prepared statements, so it is worth keeping through a quiet spell.
+    idleTimeoutMillis: 600_000,
     pipeline: true,
-  } as pg.PoolConfig);
+  });
   // A dropped connection fails the queries on it. Without a listener it would also end the process.
   pool.on("error", () => logger.warn("Lost a database connection"));
   pool.on("connect", (client) => client.on("error", () => undefined));
@@ -25,14 +36,10 @@ export function postgresEngine(connectionString: string): Engine {
   const listen: Engine["listen"] = (channel, onMessage, onListening) => {
     if (closed) return;
     const client = (listener = new pg.Client(config));
+    const again = (): void => listen?.(channel, onMessage, onListening);
     client.on("error", () => void client.end());
     client.on("notification", ({ payload = "" }) => onMessage(payload));
-    client.once("end", () =>
-      setTimeout(
-        () => listen?.(channel, onMessage, onListening),
-        RECONNECT_MS,
-      ).unref(),
-    );
+    client.once("end", () => setTimeout(again, RECONNECT_MS).unref());
     client
       .connect()
       .then(() => client.query(`LISTEN ${channel}`))

@@ -1,7 +1,7 @@
 import { once } from "node:events";
 import { Worker } from "node:worker_threads";
 import { workerFile } from "../../../paths.ts";
-import { StartUpError } from "../../start-up-error.ts";
+import { StartupError } from "../../startup-error.ts";
 import type { WorkerRequest } from "./database.worker.ts";
 
 type OnReply = (chunks: Uint8Array[]) => void;
@@ -20,7 +20,7 @@ export class DatabaseThread {
     await new Promise((resolve, reject) => {
       const fail = (reason: unknown): void =>
         reject(
-          new StartUpError(
+          new StartupError(
             `DATA_DIR: the database in ${dataDir} did not open (${reason instanceof Error ? reason.message : "is the disk full?"}).`,
           ),
         );

@@ -1,20 +1,25 @@
 import { closeSync, mkdirSync, openSync } from "node:fs";
+import { createRequire } from "node:module";
 import { join } from "node:path";
-import { tryLock } from "fs-native-extensions";
-import { StartUpError } from "../../start-up-error.ts";
+import { StartupError } from "../../startup-error.ts";
+
+/** Loaded only when needed, so that a server on PostgreSQL also runs where this native code does not. */
+function tryLock(fd: number): boolean {
+  return createRequire(import.meta.url)("fs-native-extensions").tryLock(fd);
+}
 
 function openLockFile(dataDir: string): number {
   try {
     mkdirSync(dataDir, { recursive: true, mode: 0o700 });
     return openSync(join(dataDir, "lock"), "a", 0o600);
   } catch (error) {
-    throw new StartUpError(
+    throw new StartupError(
       `DATA_DIR: cannot write to ${dataDir} (${(error as Error).message}).`,
     );
   }
 }
 
-export class FolderInUseError extends StartUpError {}
+export class FolderInUseError extends StartupError {}
 
 /**
  * Two processes on one folder would corrupt it silently. The operating system holds

@@ -1,2 +1,2 @@
 /** A problem that whoever runs the server can mend. It is printed as one line, with no stack. */
-export class StartUpError extends Error {}
+export class StartupError extends Error {}

@@ -1,0 +1,3 @@
+import { installAndBuild } from "./lib/workspace.mjs";
+
+await installAndBuild();

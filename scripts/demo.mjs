@@ -1,0 +1,4 @@
+import { installAndBuild, runTypeScript } from "./lib/workspace.mjs";
+
+await installAndBuild();
+await runTypeScript("tests/demo/run-demo.ts");
