@@ -1,0 +1,1 @@
+export { EditBookingScreen as default } from "@/features/booking-form/edit-booking-screen";

@@ -1,0 +1,1 @@
+export { NewBookingScreen as default } from "@/features/booking-form/new-booking-screen";

@@ -1,0 +1,1 @@
+export { CharterSettingsScreen as default } from "@/features/charter-settings/charter-settings-screen";

@@ -1,0 +1,127 @@
+import type { BookingDetail } from "@yacht-charter/protocol";
+import { countOf, formatDate, nightsOf } from "@yacht-charter/rules";
+import { openURL } from "expo-linking";
+import type { ReactElement } from "react";
+import {
+  Card,
+  Divider,
+  KeyValue,
+  Row,
+  RowGroup,
+  Section,
+  Text,
+  toast,
+} from "@/components/ui";
+import { bookingDetail as text } from "@/lib/strings/booking-detail";
+import { useFormat } from "@/lib/use-format";
+import { PriceLines } from "./price-lines";
+
+interface Props {
+  booking: BookingDetail;
+}
+
+const DAY = "EEE d MMM yyyy";
+
+export function BlockCard({ booking }: Props): ReactElement {
+  return (
+    <Card>
+      <KeyValue label={text.yacht} value={booking.yachtName} />
+      <KeyValue label={text.from} value={formatDate(booking.startDate, DAY)} />
+      <KeyValue label={text.until} value={formatDate(booking.endDate, DAY)} />
+      <KeyValue
+        label={text.length}
+        value={countOf(nightsOf(booking), "night")}
+      />
+      {booking.notes !== "" && (
+        <KeyValue label={text.reason} value={booking.notes} />
+      )}
+    </Card>
+  );
+}
+
+/** The price, and under it what it buys. */
+export function CharterCard({ booking }: Props): ReactElement {
+  const { money } = useFormat();
+  return (
+    <Card>
+      <PriceLines terms={booking} />
+      <Divider />
+      <KeyValue
+        label={text.embark}
+        value={`${formatDate(booking.startDate, "EEE d MMM")}, ${booking.checkInTime} · ${booking.embarkPort}`}
+      />
+      <KeyValue
+        label={text.disembark}
+        value={`${formatDate(booking.endDate, "EEE d MMM")}, ${booking.checkOutTime} · ${booking.disembarkPort}`}
+      />
+      <KeyValue
+        label={text.party}
+        value={text.partyOf(booking.guests, booking.skipper)}
+      />
+      {booking.agentName !== null && (
+        <>
+          <KeyValue label={text.agent} value={booking.agentName} />
+          <KeyValue
+            label={text.commission(booking.commissionPct)}
+            value={money(booking.commission)}
+          />
+        </>
+      )}
+    </Card>
+  );
+}
+
+function open(url: string): void {
+  openURL(url).catch(() => toast(text.cannotOpen, { failed: true }));
+}
+
+export function ClientSection({ booking }: Props): ReactElement {
+  const { clientName, clientEmail, clientPhone, nationality } = booking;
+  const billTo = [
+    booking.billToName,
+    booking.billToAddress,
+    booking.billToTaxId,
+  ]
+    .filter(Boolean)
+    .join("\n");
+  return (
+    <Section title={text.client}>
+      <RowGroup>
+        <Row icon="person-outline" title={clientName} subtitle={nationality} />
+        {clientPhone !== "" && (
+          <Row
+            icon="call-outline"
+            color="accent"
+            title={clientPhone}
+            aria-label={text.call(clientPhone)}
+            onPress={() => open(phoneUrl(clientPhone))}
+          />
+        )}
+        {clientEmail !== "" && (
+          <Row
+            icon="mail-outline"
+            color="accent"
+            title={clientEmail}
+            aria-label={text.mail(clientEmail)}
+            onPress={() => open(`mailto:${clientEmail}`)}
+          />
+        )}
+        {billTo !== "" && (
+          <Row icon="receipt-outline" title={text.billTo} subtitle={billTo} />
+        )}
+      </RowGroup>
+    </Section>
+  );
+}
+
+export function NotesSection({ booking }: Props): ReactElement | null {
+  return booking.notes === "" ? null : (
+    <Section title={text.notes}>
+      <Card>
+        <Text variant="small" selectable>
+          {booking.notes}
+        </Text>
+      </Card>
+    </Section>
+  );
+}

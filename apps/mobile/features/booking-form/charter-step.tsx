@@ -1,0 +1,105 @@
+import type { ReactElement } from "react";
+import { useFormState, useWatch } from "react-hook-form";
+import {
+  Split,
+  StepperField,
+  SwitchField,
+  TextField,
+  TimeField,
+} from "@/components/ui";
+import { bookingForm as text } from "@/lib/strings/booking-form";
+import { Alternatives } from "./alternatives";
+import { CharterHints } from "./charter-hints";
+import { ClashNotice } from "./clash-notice";
+import { ListPriceOffer, SkipperOffer } from "./price-offers";
+import { StayPicker, type StayPickerProps } from "./stay-picker";
+import type { StepProps } from "./step-props";
+import { YachtField } from "./yacht-field";
+
+function YachtAndDates({
+  labels,
+  ...props
+}: StepProps & Pick<StayPickerProps, "labels">): ReactElement {
+  const { form, charter, booking } = props;
+  const { errors } = useFormState({
+    control: form.control,
+    name: ["startDate", "endDate"],
+  });
+  return (
+    <>
+      <YachtField {...props} />
+      <StayPicker
+        yacht={charter.yacht}
+        value={charter.dates}
+        onChange={charter.move}
+        bookingId={booking?.id}
+        labels={labels}
+        errors={{
+          startDate: errors.startDate?.message,
+          endDate: errors.endDate?.message,
+        }}
+      />
+      <ClashNotice charter={charter} />
+      {charter.clash && charter.yacht && (
+        <Alternatives {...props} yacht={charter.yacht} />
+      )}
+    </>
+  );
+}
+
+export function BlockFields(props: StepProps): ReactElement {
+  return (
+    <>
+      <YachtAndDates {...props} labels={text.blockEnds} />
+      <TextField
+        control={props.form.control}
+        name="notes"
+        label={text.blockReason}
+        hint={text.blockReasonHint}
+      />
+    </>
+  );
+}
+
+export function CharterStep(props: StepProps): ReactElement {
+  const { control } = props.form;
+  const { yacht, clash } = props.charter;
+  const guests = useWatch({ control, name: "guests" });
+  const port = { control, kind: "name", placeholder: yacht?.base } as const;
+  return (
+    <>
+      <YachtAndDates {...props} />
+      {!clash && <ListPriceOffer {...props} onlyAfterMove />}
+      <Split>
+        <TextField {...port} name="embarkPort" label={text.embarkPort} />
+        <TextField {...port} name="disembarkPort" label={text.disembarkPort} />
+      </Split>
+      <Split>
+        <TimeField control={control} name="checkInTime" label={text.checkIn} />
+        <TimeField
+          control={control}
+          name="checkOutTime"
+          label={text.checkOut}
+        />
+      </Split>
+      <Split>
+        <StepperField
+          control={control}
+          name="guests"
+          label={text.guests}
+          min={1}
+          max={yacht?.berths}
+          suffix={yacht && text.ofBerths(yacht.berths)}
+          hint={
+            yacht && guests > yacht.berths
+              ? text.tooManyGuests(yacht.name, yacht.berths)
+              : undefined
+          }
+        />
+        <SwitchField control={control} name="skipper" label={text.skipper} />
+      </Split>
+      <SkipperOffer {...props} />
+      {yacht && <CharterHints {...props} yacht={yacht} />}
+    </>
+  );
+}

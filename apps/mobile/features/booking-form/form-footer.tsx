@@ -1,0 +1,101 @@
+import { nightsOf } from "@yacht-charter/rules";
+import type { ReactElement } from "react";
+import { useWatch } from "react-hook-form";
+import { StyleSheet, View } from "react-native";
+import { Button, SaveButton, Text } from "@/components/ui";
+import { bookingForm as text } from "@/lib/strings/booking-form";
+import { common } from "@/lib/strings/common";
+import { useFormat } from "@/lib/use-format";
+import { totalOf, type Step } from "./form-values";
+import type { StepProps } from "./step-props";
+
+/** Beyond this many characters a total takes smaller type, to stay on one line beside two buttons. */
+const LONG_TOTAL = 10;
+
+interface FormFooterProps extends StepProps {
+  /** Nothing where the form has no steps. */
+  step: Step | undefined;
+  busy: boolean;
+  onNext: () => void;
+  onSave: () => void;
+}
+
+export function FormFooter({
+  form,
+  charter,
+  booking,
+  step,
+  busy,
+  onNext,
+  onSave,
+}: FormFooterProps): ReactElement {
+  const [status, clientName] = useWatch({
+    control: form.control,
+    name: ["status", "clientName"],
+  });
+  const save = { label: common.save, busy, onPress: onSave };
+  if (!step) return <SaveButton {...save} />;
+
+  const canHold = step === "client" && status === "option";
+  return (
+    <>
+      <LiveTotal form={form} nights={nightsOf(charter.dates)} />
+      {!booking && canHold && (
+        <SaveButton
+          {...save}
+          grow={false}
+          variant="secondary"
+          label={text.holdOption}
+          disabled={!charter.yacht || clientName.trim() === ""}
+        />
+      )}
+      {step !== "price" && (
+        <Button
+          grow={!booking && !canHold}
+          variant={booking ? "secondary" : "primary"}
+          label={text.next}
+          disabled={step === "charter" && Boolean(charter.clash)}
+          onPress={onNext}
+        />
+      )}
+      {(booking || step === "price") && <SaveButton {...save} />}
+    </>
+  );
+}
+
+/** Watches the price on its own, so that a keystroke draws little else. */
+function LiveTotal({
+  form,
+  nights,
+}: Pick<StepProps, "form"> & { nights: number }): ReactElement {
+  const format = useFormat();
+  const [basePrice, discountPct, extras] = useWatch({
+    control: form.control,
+    name: ["basePrice", "discountPct", "extras"],
+  });
+  const total = totalOf({ basePrice, discountPct, extras });
+  const figure = total === undefined ? text.unknownTotal : format.money(total);
+  return (
+    <View
+      accessible
+      role="status"
+      aria-label={`${text.totalFor(nights)}: ${figure}`}
+      style={styles.total}
+    >
+      <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        {text.totalFor(nights)}
+      </Text>
+      <Text
+        tabular
+        strong
+        variant={figure.length > LONG_TOTAL ? "body" : "figure"}
+        color={total !== undefined && total < 0 ? "danger" : "text"}
+        maxFontSizeMultiplier={1.3}
+      >
+        {figure}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ total: { flexGrow: 1, flexShrink: 1 } });

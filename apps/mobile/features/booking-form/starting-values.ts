@@ -1,0 +1,127 @@
+import { field, type BookingDetail } from "@yacht-charter/protocol";
+import {
+  clientDetailsSchema,
+  extraFromCatalog,
+  MAX_NIGHTS,
+  nextChangeover,
+  addDays,
+  later,
+  nightsOf,
+  requoted,
+  weeksFrom,
+  type Company,
+  type DateRange,
+  type PlainDate,
+  type Yacht,
+} from "@yacht-charter/rules";
+import * as z from "zod";
+import { steps, type BookingValues } from "./form-values";
+
+const SATURDAY = 6;
+const GUESTS_BEFORE_A_YACHT = 2;
+
+const optional = <Schema extends z.ZodType>(schema: Schema) =>
+  schema.optional().catch(undefined);
+
+/** What a link to the form may ask for. Whatever it garbles falls back to the default. */
+export const linkSchema = z.object({
+  yachtId: optional(field.id),
+  startDate: optional(field.date),
+  endDate: optional(field.date),
+  guests: optional(field.queryNumber(1, 10_000)),
+  status: optional(z.enum(["option", "confirmed", "blocked"])),
+  step: optional(z.enum(steps)),
+  copyOf: optional(field.id),
+});
+export type Link = z.output<typeof linkSchema>;
+
+interface Surroundings {
+  company: Company;
+  /** The yachts that take bookings. */
+  fleet: readonly Yacht[];
+  today: PlainDate;
+  /** The booking that is being made again. */
+  original?: BookingDetail;
+}
+
+function linkedDates(link: Link, changeover: PlainDate): DateRange {
+  const week = weeksFrom(link.startDate ?? changeover);
+  const asked = { ...week, endDate: link.endDate ?? week.endDate };
+  const nights = nightsOf(asked);
+  return nights >= 1 && nights <= MAX_NIGHTS ? asked : week;
+}
+
+/** A lost booking is offered its own dates again. Any other gets the same week of the next year to come. */
+function repeatedDates(original: BookingDetail, today: PlainDate): DateRange {
+  const YEAR_OF_WEEKS = 364;
+  const earliest =
+    original.status === "cancelled" ? today : later(today, original.endDate);
+  let { startDate } = original;
+  while (startDate < earliest) startDate = addDays(startDate, YEAR_OF_WEEKS);
+  return { startDate, endDate: addDays(startDate, nightsOf(original)) };
+}
+
+/** Booking again keeps the party and its wishes. Price, reductions and agent are agreed afresh. */
+function repeatedTerms(original: BookingDetail): Partial<BookingValues> {
+  return {
+    ...clientDetailsSchema.parse(original),
+    guests: original.guests,
+    guestsFixed: true,
+    skipper: original.skipper,
+    securityDeposit: original.securityDeposit,
+    extras: original.extras.filter((extra) => extra.amount >= 0),
+  };
+}
+
+/** A new booking that needs only the client's name. */
+export function startingValues(
+  link: Link,
+  { company, fleet, today, original }: Surroundings,
+): BookingValues {
+  const yachtId = link.yachtId ?? original?.yachtId;
+  const onlyYacht = fleet.length === 1 && !yachtId ? fleet[0] : undefined;
+  const yacht = fleet.find(({ id }) => id === yachtId) ?? onlyYacht;
+  const dates =
+    original && !link.startDate
+      ? repeatedDates(original, today)
+      : linkedDates(
+          link,
+          nextChangeover(today, yacht?.changeoverDay ?? SATURDAY),
+        );
+  const guests = link.guests ?? GUESTS_BEFORE_A_YACHT;
+
+  const values: BookingValues = {
+    status: link.status ?? "option",
+    yachtId: "",
+    ...dates,
+    checkInTime: company.checkInTime,
+    checkOutTime: company.checkOutTime,
+    // The server counts the default expiry from the moment of saving.
+    optionExpiresAt: null,
+    clientName: "",
+    clientEmail: "",
+    clientPhone: "",
+    nationality: "",
+    guests,
+    guestsFixed: link.guests !== undefined,
+    embarkPort: "",
+    disembarkPort: "",
+    skipper: false,
+    basePrice: 0,
+    priceFixed: false,
+    discountPct: 0,
+    extras: company.extras
+      .filter((extra) => extra.preselected)
+      .map((extra) => extraFromCatalog(extra, { ...dates, guests })),
+    taxRatePct: company.taxRatePct,
+    securityDeposit: 0,
+    billToName: "",
+    billToAddress: "",
+    billToTaxId: "",
+    agentLinkId: null,
+    commissionPct: 0,
+    notes: "",
+    ...(original && repeatedTerms(original)),
+  };
+  return { ...values, ...requoted(values, dates, { to: yacht }) };
+}

@@ -1,0 +1,104 @@
+import {
+  addDays,
+  addHours,
+  DEPOSIT_DUE_DAYS,
+  depositOf,
+  OPTION_HOURS,
+  type Money,
+} from "@yacht-charter/rules";
+import { useState, type ReactElement } from "react";
+import { useController, useWatch } from "react-hook-form";
+import { ChipsField, Notice, PressField } from "@/components/ui";
+import { bookingForm as text } from "@/lib/strings/booking-form";
+import { common } from "@/lib/strings/common";
+import { bookingStatusLooks } from "@/lib/strings/labels";
+import { useFormat } from "@/lib/use-format";
+import { useNow, useToday } from "@/lib/use-today";
+import { ExpirySheet } from "./expiry-sheet";
+import { totalOf } from "./form-values";
+import type { StepProps } from "./step-props";
+
+const STATUS_CHOICES = (["option", "confirmed"] as const).map((value) => ({
+  value,
+  label: bookingStatusLooks[value].label,
+}));
+
+/** Option or confirmed, and the invoice that follows from it. A confirmed booking stays so. */
+export function StatusFields(props: StepProps): ReactElement {
+  const { control } = props.form;
+  const status = useWatch({ control, name: "status" });
+  return (
+    <>
+      {props.booking?.status !== "confirmed" && (
+        <ChipsField
+          control={control}
+          name="status"
+          label={text.status}
+          choices={STATUS_CHOICES}
+        />
+      )}
+      {status === "option" && <ExpiryField {...props} />}
+      <FirstInvoice {...props} />
+    </>
+  );
+}
+
+function ExpiryField({ form, company }: StepProps): ReactElement {
+  const format = useFormat();
+  const now = useNow();
+  const [open, setOpen] = useState(false);
+  const { field, fieldState } = useController({
+    control: form.control,
+    name: "optionExpiresAt",
+  });
+  const expiry = field.value ?? addHours(now, OPTION_HOURS);
+  return (
+    <>
+      <PressField
+        label={text.expiry}
+        icon="hourglass-outline"
+        value={format.instant(expiry)}
+        hint={text.expiryZone(company.timeZone)}
+        error={fieldState.error?.message}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <ExpirySheet
+          title={text.expiry}
+          value={expiry}
+          countFrom={now}
+          confirmLabel={common.done}
+          onConfirm={async (chosen) => field.onChange(chosen)}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function FirstInvoice({ form, booking }: StepProps): ReactElement {
+  const format = useFormat();
+  const dueDate = addDays(useToday(), DEPOSIT_DUE_DAYS);
+  const [status, basePrice, discountPct, extras] = useWatch({
+    control: form.control,
+    name: ["status", "basePrice", "discountPct", "extras"],
+  });
+  const total = totalOf({ basePrice, discountPct, extras });
+  const money = (amount: Money | undefined): string =>
+    amount === undefined ? text.unknownTotal : format.money(amount);
+
+  function message(): string {
+    const { firstInvoice } = text;
+    if (booking?.status === "confirmed")
+      return firstInvoice.issuedStay(money(booking.invoicedAmount));
+    if (status === "confirmed")
+      return firstInvoice.confirmed(
+        money(total && depositOf(total)),
+        format.date(dueDate),
+      );
+    return (booking ? firstInvoice.draftFollows : firstInvoice.option)(
+      money(total),
+    );
+  }
+  return <Notice tone="confirmed" message={message()} />;
+}
