@@ -71,6 +71,10 @@ export function CharterCard({ booking }: Props): ReactElement {
   );
 }
 
+/** The 0 in `+44 (0)20` is for calls at home only. */
+const phoneUrl = (phone: string): string =>
+  `tel:${phone.replace(/^(\+\d+\s*)\(0\)/, "$1").replace(/[^\d+]/g, "")}`;
+
 function open(url: string): void {
   openURL(url).catch(() => toast(text.cannotOpen, { failed: true }));
 }

@@ -26,7 +26,8 @@ const terms = bookingTermsInput.extend({
 });
 
 /** A block ignores whatever was typed for a client before the switch. */
-export const bookingFormSchema = z.custom<BookingValues>().pipe(
+export const bookingFormSchema = z.preprocess(
+  (values: BookingValues) => values,
   z.discriminatedUnion("status", [
     terms.extend({
       status: z.enum(["option", "confirmed"]),
