@@ -7,7 +7,6 @@ import {
   bookingTermsSchema,
   bookingTotal,
   extraSchema,
-  FIELDS_AFTER_CANCELLING,
   type Booking,
   type BookingTerms,
   type Money,
@@ -151,7 +150,7 @@ export function keptChanges(
   if (latest.status === "cancelled")
     return Object.fromEntries(
       Object.entries(changes).filter(([name]) =>
-        (FIELDS_AFTER_CANCELLING as readonly string[]).includes(name),
+        (fieldsOfStep.client as readonly string[]).includes(name),
       ),
     );
   return latest.status === "option"
