@@ -29,7 +29,7 @@ const BLOCK_FIELDS: readonly Field[] = [
   "endDate",
   "notes",
 ];
-const FIELDS_AFTER_CANCELLING: readonly Field[] = [
+export const FIELDS_AFTER_CANCELLING: readonly Field[] = [
   "clientEmail",
   "clientPhone",
   "billToName",

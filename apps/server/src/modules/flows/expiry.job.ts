@@ -33,7 +33,7 @@ export class ExpiryJob implements OnApplicationBootstrap {
   @Cron(CronExpression.EVERY_MINUTE, { waitForCompletion: true })
   async run(): Promise<void> {
     const report = (error: Error): void =>
-      logger.error({ stack: error.stack }, "Expiry failed and will run again");
+      logger.error({ err: error }, "Expiry failed and will run again");
     const lapsed = await this.bookings
       .lapsedOptions(this.database, this.clock.now())
       .catch(report);
