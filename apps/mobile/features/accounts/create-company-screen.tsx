@@ -29,6 +29,7 @@ import {
   switchCompany,
   useSession,
 } from "@/lib/session";
+import { deleteAccountText } from "@/lib/strings/settings";
 import { createCompanyText as text } from "@/lib/strings/sign-in";
 import { useToday } from "@/lib/use-today";
 
@@ -129,6 +130,13 @@ export function CreateCompanyScreen(): ReactElement {
           title={text.invited}
           message={text.invitedHint(me.email)}
           action={{ label: text.checkInvitations, onPress: checkInvitations }}
+        />
+      )}
+      {!membership && (
+        <Button
+          variant="link"
+          label={deleteAccountText.title}
+          onPress={() => router.push("/delete-account")}
         />
       )}
     </Screen>

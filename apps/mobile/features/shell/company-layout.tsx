@@ -1,7 +1,7 @@
 import { Stack } from "expo-router";
 import type { ReactElement } from "react";
-import { useLiveUpdates } from "@/lib/api/use-live-updates";
 import { MembershipContext, useSession } from "@/lib/session";
+import { useSync } from "./use-sync";
 
 export function PlainStack(): ReactElement {
   return <Stack screenOptions={{ headerShown: false }} />;
@@ -10,7 +10,7 @@ export function PlainStack(): ReactElement {
 /** Everything that happens inside a company. */
 export function CompanyLayout(): ReactElement | null {
   const { membership } = useSession();
-  useLiveUpdates();
+  useSync();
   if (!membership) return null;
   return (
     <MembershipContext value={membership}>

@@ -52,6 +52,7 @@ function GuardedStack(): ReactElement {
       </Stack.Protected>
       <Stack.Protected guard={me !== null}>
         <Stack.Screen name="create-company" />
+        <Stack.Screen name="delete-account" />
       </Stack.Protected>
       <Stack.Protected guard={me === null}>
         <Stack.Screen name="sign-in" />

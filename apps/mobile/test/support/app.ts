@@ -3,7 +3,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { onlineManager } from "@tanstack/react-query";
 import {
   act,
-  cleanup,
+  cleanupAsync,
   fireEvent,
   screen,
   waitFor,
@@ -31,7 +31,7 @@ export async function launchApp(
   standIn: StandIn,
   { as, path = "/" }: { as?: Person; path?: string } = {},
 ) {
-  cleanup();
+  await cleanupAsync();
   queryClient.clear();
   onlineManager.setOnline(true);
   openQuestion.set(null);
