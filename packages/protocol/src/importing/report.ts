@@ -2,6 +2,7 @@ import {
   dateOrders,
   markMeanings,
   Refusal,
+  unreadTable,
   type Columns,
   type RowError,
   type Table,
@@ -116,4 +117,8 @@ export function importReport<Values>(
         values: table.show(values),
       })),
   };
+}
+
+export function unreadFileReport(error: RowError): ImportReport {
+  return importReport(unreadTable(error), { errors: [], skipped: new Map() });
 }

@@ -33,6 +33,14 @@ export const exportQuery = separatorQuery
   });
 export type ExportQuery = z.output<typeof exportQuery>;
 
+/** `invoices-from-2027-01-01-to-2027-12-31.csv` */
+export function exportFileName(
+  records: string,
+  { from, to }: ExportQuery,
+): string {
+  return `${records}${from ? `-from-${from}` : ""}${to ? `-to-${to}` : ""}.csv`;
+}
+
 export const feedSchema = z.object({
   yachtId: z.uuid(),
   url: z.url(),

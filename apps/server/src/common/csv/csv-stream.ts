@@ -1,8 +1,6 @@
 import { stringify } from "csv-stringify";
 import { pipeline, Readable } from "node:stream";
 
-export const CSV_MEDIA_TYPE = "text/csv";
-
 /** Strings stay text in a spreadsheet, and numbers stay numbers. */
 export type CsvValue = string | number | null | undefined;
 

@@ -1,0 +1,47 @@
+import type { ImportReport } from "@yacht-charter/protocol";
+import type {
+  AgentLink,
+  ImportAnswers,
+  ImportKind,
+  Ledger,
+  Occasion,
+  RefusalCode,
+  Stay,
+  Yacht,
+} from "@yacht-charter/rules";
+
+/** What the company had when the check began. */
+export interface Snapshot {
+  fleet: Yacht[];
+  agents: AgentLink[];
+  stays: Stay[];
+  rowHashes: string[];
+}
+
+export interface CheckJob extends Snapshot {
+  kind: ImportKind;
+  bytes: Uint8Array;
+  isWorkbook: boolean;
+  answers: ImportAnswers;
+  dryRun: boolean;
+  occasion: Omit<Occasion, "newId">;
+}
+
+export interface BookingBatch {
+  ledgers: Ledger[];
+  rowHashes: string[];
+}
+
+export interface CheckedFile {
+  report: ImportReport;
+  yachts: Yacht[];
+  /** Each a `BookingBatch` as JSON, so that the main thread unpacks one at a time. */
+  batches: Uint8Array<ArrayBuffer>[];
+  /** The yachts and agents that the bookings name. */
+  usedIds: Set<string | null>;
+}
+
+/** A refusal loses its class between threads. */
+export type CheckOutcome =
+  | { checked: CheckedFile }
+  | { refused: { code: RefusalCode; message: string } };
