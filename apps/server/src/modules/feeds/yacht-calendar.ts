@@ -1,4 +1,4 @@
-import { anonymousStay, type Instant, type Stay } from "@yacht-charter/rules";
+import type { Booking, Instant } from "@yacht-charter/rules";
 import ical from "ical-generator";
 import { hash } from "node:crypto";
 
@@ -7,24 +7,21 @@ const REFRESH_SECONDS = 3600;
 /** All-day events that say only "Booked" or "Option". As in a booking, the end date is not included. */
 export function yachtCalendar(
   yachtName: string,
-  stays: readonly Stay[],
+  stays: readonly Pick<Booking, "id" | "startDate" | "endDate" | "status">[],
   now: Instant,
 ): string {
   return ical({
     name: yachtName,
     prodId: { company: "Yacht Charter", product: "Availability" },
     ttl: REFRESH_SECONDS,
-    events: stays.map((stay) => {
-      const { startDate, endDate, status } = anonymousStay(stay);
-      return {
-        // It stays the same when the booking moves, and does not give away its id.
-        id: hash("sha256", stay.id ?? "").slice(0, 32),
-        stamp: new Date(now),
-        allDay: true,
-        start: new Date(startDate),
-        end: new Date(endDate),
-        summary: status === "option" ? "Option" : "Booked",
-      };
-    }),
+    events: stays.map(({ id, startDate, endDate, status }) => ({
+      // It stays the same when the booking moves, and does not give away its id.
+      id: hash("sha256", id).slice(0, 32),
+      stamp: new Date(now),
+      allDay: true,
+      start: new Date(startDate),
+      end: new Date(endDate),
+      summary: status === "option" ? "Option" : "Booked",
+    })),
   }).toString();
 }
