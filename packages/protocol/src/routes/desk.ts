@@ -1,4 +1,5 @@
 import {
+  found,
   handoverSchema,
   invalidField,
   stayStatuses,
@@ -41,20 +42,25 @@ export function parseEnquiry({
 
 const storableSeasons = field.listOf(seasonInput, limits.seasons);
 
-/** A yacht with another's seasons, held to the limits of seasons that are typed in. */
-export function yachtWithSeasonsOf(
-  source: Yacht,
-  target: Yacht,
-  copy: SeasonCopy,
-): Yacht {
-  const seasons = withSeasonsOf(source, target, copy);
-  const [problem] = storableSeasons.safeParse(seasons).error?.issues ?? [];
-  if (problem)
-    throw invalidField(
-      "yachtIds",
-      `${target.name} cannot take these seasons. ${problem.message}`,
-    );
-  return { ...target, seasons };
+/** The chosen yachts with the source's seasons, held to the limits of seasons that are typed in. */
+export function yachtsWithCopiedSeasons(
+  fleet: readonly Yacht[],
+  sourceId: string,
+  { yachtIds, ...copy }: SeasonCopy & { yachtIds: string[] },
+): Yacht[] {
+  const byId = new Map(fleet.map((yacht) => [yacht.id, yacht]));
+  const source = found(byId.get(sourceId), "yacht");
+  return [...new Set(yachtIds)].map((id) => {
+    const target = found(byId.get(id), "yacht");
+    const seasons = withSeasonsOf(source, target, copy);
+    const [problem] = storableSeasons.safeParse(seasons).error?.issues ?? [];
+    if (problem)
+      throw invalidField(
+        "yachtIds",
+        `${target.name} cannot take these seasons. ${problem.message}`,
+      );
+    return { ...target, seasons };
+  });
 }
 
 export const yachtWeekSchema = z.object({

@@ -1,7 +1,6 @@
 import * as z from "zod";
 import type { PlainDate } from "../dates.ts";
-import { bookingSchema, type Booking } from "../records/booking.ts";
-import type { Yacht } from "../records/yacht.ts";
+import { bookingSchema } from "../records/booking.ts";
 
 const shownFields = bookingSchema.pick({
   id: true,
@@ -28,41 +27,49 @@ export const handoverSchema = shownFields.extend({
 });
 export type Handover = z.infer<typeof handoverSchema>;
 
-export type HandoverSource = z.infer<typeof shownFields> &
-  Pick<
-    Booking,
-    "embarkPort" | "disembarkPort" | "checkInTime" | "checkOutTime"
-  >;
+/** The fields that a store must read of each booking. */
+export const handoverSourceSchema = shownFields.extend(
+  bookingSchema.pick({
+    embarkPort: true,
+    disembarkPort: true,
+    checkInTime: true,
+    checkOutTime: true,
+  }).shape,
+);
+export type HandoverSource = z.infer<typeof handoverSourceSchema> & {
+  yachtName: string;
+  yachtBase: string;
+};
+
+const inOrder = new Intl.Collator("en", { numeric: true }).compare;
 
 /** A day's departures and returns, by port and then by time. Blocks and cancelled bookings are neither. */
 export function handoversOn(
   date: PlainDate,
-  charters: readonly {
-    booking: HandoverSource;
-    yacht: Pick<Yacht, "name" | "base">;
-  }[],
+  bookings: readonly HandoverSource[],
 ): Handover[] {
-  return charters
+  return bookings
     .filter(
-      ({ booking: { status, startDate, endDate } }) =>
+      ({ status, startDate, endDate }) =>
         (status === "confirmed" || status === "option") &&
         (startDate === date || endDate === date),
     )
-    .map(({ booking, yacht }): Handover => {
+    .map((booking): Handover => {
       const leaves = booking.startDate === date;
+      const port = leaves ? booking.embarkPort : booking.disembarkPort;
       return {
         ...shownFields.parse(booking),
         kind: leaves ? "departure" : "return",
-        port:
-          (leaves ? booking.embarkPort : booking.disembarkPort) || yacht.base,
+        port: port || booking.yachtBase,
         time: leaves ? booking.checkInTime : booking.checkOutTime,
-        yachtName: yacht.name,
+        yachtName: booking.yachtName,
       };
     })
     .sort(
       (a, b) =>
-        a.port.localeCompare(b.port) ||
-        a.time.localeCompare(b.time) ||
-        a.yachtName.localeCompare(b.yachtName),
+        inOrder(a.port, b.port) ||
+        inOrder(a.time, b.time) ||
+        inOrder(a.yachtName, b.yachtName) ||
+        inOrder(b.kind, a.kind),
     );
 }

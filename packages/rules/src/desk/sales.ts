@@ -1,6 +1,8 @@
 import { weeksRange, type Stay, type StayStatus } from "../availability.ts";
 import {
   addDays,
+  earlier,
+  later,
   nightsOf,
   overlaps,
   yearOf,
@@ -44,8 +46,21 @@ export function yearRange(year: number): DateRange {
 }
 
 /** Where the next free week is looked for: two years of charter weeks that have not begun. */
-export function comingWeeks(yacht: Yacht, today: PlainDate): DateRange {
+function comingWeeks(yacht: Yacht, today: PlainDate): DateRange {
   return weeksRange(yacht, addDays(today, 6), WEEKS_SEARCHED);
+}
+
+/** The dates whose stays `yachtSales` needs. */
+export function salesWindow(
+  yacht: Yacht,
+  year: number,
+  today: PlainDate,
+): DateRange {
+  const [whole, coming] = [yearRange(year), comingWeeks(yacht, today)];
+  return {
+    startDate: earlier(whole.startDate, coming.startDate),
+    endDate: later(whole.endDate, coming.endDate),
+  };
 }
 
 export interface YachtSales {
@@ -58,7 +73,6 @@ export interface YachtSales {
   nextFreeWeek: PlainDate | null;
 }
 
-/** `stays` are the yacht's own, and cover both the year and `comingWeeks`. */
 export function yachtSales(
   yacht: Yacht,
   stays: readonly (Stay & { total?: Money })[],
