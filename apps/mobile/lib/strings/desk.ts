@@ -14,7 +14,6 @@ export const deskText = {
   berths: (count: number): string => countOf(count, "berth"),
   expires: (when: string, left: string): string => `Expires ${when} · ${left}`,
   via: (agent: string): string => `via ${agent}`,
-  overdue: "overdue",
   search: {
     title: "Bookings",
     label: "Client or reference",
@@ -53,15 +52,14 @@ export const deskText = {
   },
   free: {
     title: "Free between",
-    from: "From",
-    to: "To",
-    weeks: (count: number): string => countOf(count, "week"),
+    startDate: "From",
+    endDate: "To",
     guests: "Guests",
     moreGuests: "More",
     subtitle: (range: string, nights: number): string =>
       `${range} · ${countOf(nights, "night")}`,
     found: (count: number): string => `${countOf(count, "yacht")} free`,
-    changesOver: (weekday: string): string => `changes over on ${weekday}`,
+    changesOver: (weekday: string): string => `Changes over on ${weekday}`,
     none: "Nothing is free",
     noneHint: "Try other dates, fewer guests, or another type or base.",
     weekEarlier: "A week earlier",

@@ -1,0 +1,1 @@
+export { YachtListScreen as default } from "@/features/yachts/yacht-list-screen";

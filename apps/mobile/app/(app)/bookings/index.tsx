@@ -1,0 +1,1 @@
+export { BookingSearchScreen as default } from "@/features/desk/booking-search-screen";

@@ -1,0 +1,1 @@
+export { DayListScreen as default } from "@/features/desk/day-list-screen";

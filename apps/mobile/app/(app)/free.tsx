@@ -1,0 +1,1 @@
+export { FreeBetweenScreen as default } from "@/features/desk/free-between-screen";

@@ -1,0 +1,1 @@
+export { EditYachtScreen as default } from "@/features/yachts/yacht-form-screen";

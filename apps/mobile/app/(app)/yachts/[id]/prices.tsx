@@ -1,0 +1,1 @@
+export { SeasonPricesScreen as default } from "@/features/yachts/season-prices-screen";

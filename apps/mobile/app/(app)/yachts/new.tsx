@@ -1,0 +1,1 @@
+export { NewYachtScreen as default } from "@/features/yachts/yacht-form-screen";

@@ -1,0 +1,63 @@
+import type { PlainDate, Yacht } from "@yacht-charter/rules";
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { Split, Tappable, Tile } from "@/components/ui";
+import { useApiQuery } from "@/lib/api";
+import { weeksText } from "@/lib/strings/weeks";
+import { useFormat } from "@/lib/use-format";
+
+export interface SalesTilesProps {
+  yacht: Yacht;
+  year: number;
+  onGoTo: (date: PlainDate) => void;
+}
+
+export function SalesTiles({
+  yacht,
+  year,
+  onGoTo,
+}: SalesTilesProps): ReactElement {
+  const format = useFormat();
+  const sales = useApiQuery("getYachtSales", {
+    params: { id: yacht.id },
+    query: { year },
+  }).data;
+  const free = sales?.nextFreeWeek;
+  const nextFree = (
+    <Tile
+      label={weeksText.nextFree}
+      value={free ? format.date(free) : weeksText.unknown}
+      color={free ? "accent" : undefined}
+    />
+  );
+  return (
+    <Split>
+      <Tile
+        label={weeksText.weeksSold}
+        value={String(sales?.weeksSold ?? weeksText.unknown)}
+        suffix={sales && `/ ${sales.weeksOffered}`}
+      />
+      <Tile
+        label={weeksText.bookedIn(year)}
+        value={
+          sales
+            ? format.price(Math.round(sales.bookedValue))
+            : weeksText.unknown
+        }
+      />
+      {free ? (
+        <Tappable
+          aria-label={weeksText.goToNextFree(format.date(free))}
+          onPress={() => onGoTo(free)}
+          style={styles.fill}
+        >
+          {nextFree}
+        </Tappable>
+      ) : (
+        nextFree
+      )}
+    </Split>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flexGrow: 1 } });

@@ -1,0 +1,204 @@
+import type { YachtWeek } from "@yacht-charter/protocol";
+import { addDays, type PlainDate } from "@yacht-charter/rules";
+import { radius, space, TOUCH_TARGET } from "@yacht-charter/theme";
+import type { ReactElement, ReactNode } from "react";
+import { View, type StyleProp, type ViewStyle } from "react-native";
+import {
+  Inline,
+  Pill,
+  Tappable,
+  Text,
+  themedStyles,
+  usePalette,
+} from "@/components/ui";
+import { barColors } from "@/features/calendar/stay-looks";
+import type { Format } from "@/lib/use-format";
+import { weekLook, type WeekPart } from "./week-parts";
+
+export interface WeekCardProps {
+  week: YachtWeek;
+  parts: WeekPart[];
+  today: PlainDate;
+  format: Format;
+  /** "Book", or "Request" for an agent. */
+  bookLabel: string;
+  /** False on a page that waits beside the screen. */
+  inView: boolean;
+}
+
+/** A week of one part is one target. A divided week has a line to tap for each part. */
+export function WeekCard({
+  week,
+  parts,
+  today,
+  format,
+  bookLabel,
+  inView,
+}: WeekCardProps): ReactElement {
+  const styles = useStyles();
+  const look = weekLook(week);
+  const dates = format.range(week);
+  const price = format.price(week.price);
+  const whole = parts.length === 1 ? parts[0] : undefined;
+  const line = (part: WeekPart, text: string): ReactElement => (
+    <>
+      <Text
+        variant="caption"
+        color={part.overdue ? "danger" : "muted"}
+        numberOfLines={2}
+        style={styles.fill}
+      >
+        {text}
+      </Text>
+      {part.free && part.open && (
+        <Text variant="small" strong color="accent">
+          {bookLabel}
+        </Text>
+      )}
+    </>
+  );
+  const priceText = (
+    <Text variant="small" tabular>
+      {price}
+    </Text>
+  );
+
+  return (
+    <Target
+      label={whole && `${dates}, ${look.label}, ${whole.text}, ${price}`}
+      onPress={whole?.open}
+      inView={inView}
+      style={[styles.card, !whole && styles.divided]}
+    >
+      <Inline wrap>
+        <Text strong style={styles.dates}>
+          {dates}
+        </Text>
+        {!whole && priceText}
+        <Pill {...look} />
+      </Inline>
+      <Nights week={week} today={today} />
+      {whole ? (
+        <Inline gap="md">
+          {line(whole, whole.text)}
+          {priceText}
+        </Inline>
+      ) : (
+        <View>
+          {parts.map((part, index) => {
+            const text = `${format.range(part)} · ${part.text}`;
+            return (
+              <Target
+                key={part.startDate}
+                label={text}
+                onPress={part.open}
+                inView={inView}
+                style={[styles.part, index > 0 && styles.laterPart]}
+              >
+                {line(part, text)}
+              </Target>
+            );
+          })}
+        </View>
+      )}
+    </Target>
+  );
+}
+
+function Target({
+  label,
+  onPress,
+  inView,
+  ...props
+}: {
+  label: string | undefined;
+  onPress: (() => void) | undefined;
+  inView: boolean;
+  style: StyleProp<ViewStyle>;
+  children: ReactNode;
+}): ReactElement {
+  return onPress ? (
+    <Tappable
+      {...props}
+      aria-label={label}
+      tabIndex={inView ? 0 : -1}
+      onPress={() => onPress()}
+    />
+  ) : (
+    <View {...props} />
+  );
+}
+
+/** The seven nights, each by the date that it starts on. The text around them says the same. */
+function Nights({
+  week,
+  today,
+}: Pick<WeekCardProps, "week" | "today">): ReactElement {
+  const styles = useStyles();
+  const colors = usePalette();
+  return (
+    <View aria-hidden style={styles.nights}>
+      {week.nights.map((status, index) => {
+        const date = addDays(week.startDate, index);
+        const { fill, text } =
+          status === "free"
+            ? { fill: colors.sunken, text: colors.muted }
+            : barColors(colors, status);
+        return (
+          <View
+            key={date}
+            style={[
+              styles.night,
+              { backgroundColor: fill },
+              date === today && styles.today,
+            ]}
+          >
+            <Text
+              variant="caption"
+              strong
+              maxFontSizeMultiplier={1.4}
+              style={{ color: text }}
+            >
+              {Number(date.slice(8))}
+            </Text>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+export const CARD_PADDING = 14;
+
+const useStyles = themedStyles((colors) => ({
+  card: {
+    paddingHorizontal: CARD_PADDING,
+    paddingVertical: space.md,
+    gap: space.sm,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  divided: { paddingBottom: 0 },
+  fill: { flex: 1 },
+  dates: { flexGrow: 1 },
+  nights: { flexDirection: "row", gap: 3 },
+  night: {
+    flex: 1,
+    minHeight: 30,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: 7,
+    borderWidth: 2,
+    borderColor: "transparent",
+  },
+  today: { borderColor: colors.text },
+  part: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.md,
+  },
+  laterPart: { borderTopWidth: 1, borderColor: colors.border },
+}));

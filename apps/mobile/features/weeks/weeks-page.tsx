@@ -1,0 +1,74 @@
+import type { PlainDate, Yacht } from "@yacht-charter/rules";
+import { space } from "@yacht-charter/theme";
+import { memo } from "react";
+import { StyleSheet, View } from "react-native";
+import { QueryState, Text } from "@/components/ui";
+import { useBookingStarter } from "@/features/calendar/use-booking-starter";
+import { useMembership } from "@/lib/session";
+import { shortWeekdayName } from "@/lib/strings/labels";
+import { weeksText } from "@/lib/strings/weeks";
+import { useFormat } from "@/lib/use-format";
+import { useToday } from "@/lib/use-today";
+import { useWeeks } from "./use-weeks";
+import { CARD_PADDING, WeekCard } from "./week-card";
+import { partsOf } from "./week-parts";
+
+const DAYS = [0, 1, 2, 3, 4, 5, 6];
+
+interface WeeksPageProps {
+  yacht: Yacht;
+  from: PlainDate;
+  inView: boolean;
+}
+
+export const WeeksPage = memo(function WeeksPage({
+  yacht,
+  from,
+  inView,
+}: WeeksPageProps) {
+  const weeks = useWeeks(yacht, from);
+  const format = useFormat();
+  const today = useToday();
+  const booking = useBookingStarter();
+  const agent = useMembership().role === "agent";
+  // A hidden page must hold nothing to focus on, such as the button to try again.
+  if (!weeks.data && !inView) return null;
+  return (
+    <View style={styles.page}>
+      <View aria-hidden style={styles.weekdays}>
+        {DAYS.map((day) => (
+          <Text
+            key={day}
+            variant="label"
+            align="center"
+            maxFontSizeMultiplier={1.2}
+            style={styles.weekday}
+          >
+            {shortWeekdayName((yacht.changeoverDay + day) % 7)}
+          </Text>
+        ))}
+      </View>
+      <QueryState query={weeks}>
+        {(items) =>
+          items.map((week) => (
+            <WeekCard
+              key={week.startDate}
+              week={week}
+              parts={partsOf(week, yacht, format, booking)}
+              today={today}
+              format={format}
+              bookLabel={agent ? weeksText.request : weeksText.book}
+              inView={inView}
+            />
+          ))
+        }
+      </QueryState>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  page: { flexGrow: 1, gap: space.sm, paddingHorizontal: space.lg },
+  weekdays: { flexDirection: "row", paddingHorizontal: CARD_PADDING },
+  weekday: { flex: 1 },
+});
