@@ -38,7 +38,7 @@ export function SalesTiles({
         suffix={sales && `/ ${sales.weeksOffered}`}
       />
       <Tile
-        label={weeksText.bookedIn(year)}
+        label={weeksText.bookedValue}
         value={
           sales
             ? format.price(Math.round(sales.bookedValue))

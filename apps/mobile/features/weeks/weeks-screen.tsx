@@ -1,5 +1,6 @@
 import {
   addDays,
+  formatRange,
   holdsNight,
   weeksRange,
   yearOf,
@@ -26,7 +27,6 @@ import { calendarText } from "@/lib/strings/calendar";
 import { shortWeekdayName, yachtTypeLabels } from "@/lib/strings/labels";
 import { weeksText } from "@/lib/strings/weeks";
 import { useDateParam } from "@/lib/use-date-param";
-import { useFormat } from "@/lib/use-format";
 import { useToday } from "@/lib/use-today";
 import { SalesTiles } from "./sales-tiles";
 import { SwipePager } from "./swipe-pager";
@@ -57,7 +57,6 @@ function YachtWeeks({
 }): ReactElement {
   const operator = useMembership().role !== "agent";
   const today = useToday();
-  const format = useFormat();
   const [sheet, setSheet] = useState<"yacht" | "date">();
   // Page 0 starts with the week that holds the anchor. Both stay when the yacht is switched.
   const [{ anchor, page }, setPlace] = useState({
@@ -119,8 +118,8 @@ function YachtWeeks({
           grow
           variant="link"
           icon="calendar-outline"
-          label={format.range(shown)}
-          aria-label={weeksText.goToDateFrom(format.range(shown))}
+          label={formatRange(shown)}
+          aria-label={weeksText.goToDateFrom(formatRange(shown))}
           onPress={() => setSheet("date")}
         />
         {!holdsNight(shown, today) && (

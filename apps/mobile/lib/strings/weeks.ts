@@ -15,7 +15,7 @@ export const weeksText = {
   edit: "Edit yacht",
   inactive: "This yacht is inactive, so it takes no new bookings.",
   weeksSold: "Weeks sold",
-  bookedIn: (year: number): string => `Booked ${year}`,
+  bookedValue: "Booked value",
   nextFree: "Next free",
   goToNextFree: (date: string): string => `Next free week, ${date}`,
   unknown: "–",

@@ -17,7 +17,7 @@ import {
   type Yacht,
 } from "@yacht-charter/rules";
 import type { CompanyCall, Handlers } from "../handler.ts";
-import { ledgersOf, staysOf } from "../records.ts";
+import { staysOf, yachtById } from "../records.ts";
 import { visibleYacht } from "./yachts.ts";
 
 function staysOn({ tenant, viewer }: CompanyCall, { id }: Yacht): YachtStay[] {
@@ -57,11 +57,10 @@ export const deskHandlers: Handlers = {
     wholeList(
       handoversOn(
         query.date ?? call.viewer.today,
-        ledgersOf(call).map(({ booking, yacht }) => ({
-          ...booking,
-          yachtName: yacht.name,
-          yachtBase: yacht.base,
-        })),
+        staysOf(call.tenant).map((booking) => {
+          const { name, base } = yachtById(call.tenant, booking.yachtId);
+          return { ...booking, yachtName: name, yachtBase: base };
+        }),
       ),
     ),
 
