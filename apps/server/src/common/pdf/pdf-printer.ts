@@ -1,6 +1,7 @@
 import { Injectable, Module, type OnApplicationShutdown } from "@nestjs/common";
 import { Piscina } from "piscina";
 import { workerFile } from "../../paths.ts";
+import { logger } from "../logger.ts";
 import type { PdfDocument } from "./document.ts";
 
 const IDLE_MS = 5 * 60_000;
@@ -17,7 +18,7 @@ export class PdfPrinter implements OnApplicationShutdown {
     maxThreads: 1,
     idleTimeout: IDLE_MS,
     resourceLimits: { maxYoungGenerationSizeMb: 8 },
-  });
+  }).on("error", (error) => logger.error(error, "The PDF thread failed"));
 
   async print(document: PdfDocument): Promise<Buffer> {
     return Buffer.from(await this.threads.run(document));
