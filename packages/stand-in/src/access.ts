@@ -1,5 +1,10 @@
 import type { Tokens } from "@yacht-charter/protocol";
-import { dateIn, Refusal, type Occasion } from "@yacht-charter/rules";
+import {
+  dateIn,
+  invalidField,
+  Refusal,
+  type Occasion,
+} from "@yacht-charter/rules";
 import type { Seat, Store, Tenant, User } from "./store.ts";
 
 export function userByEmail(store: Store, email: string): User {
@@ -36,8 +41,13 @@ export function seatOf(store: Store, user: User, companyId?: string): Seat {
   const [seat, another] = store
     .seatsOf(user)
     .filter(({ tenant }) => !companyId || tenant.company.id === companyId);
-  if (!seat || another)
+  if (!seat)
     throw new Refusal("forbidden", "You have no access to this company.");
+  if (another)
+    throw invalidField(
+      "X-Company-Id",
+      "You belong to several companies. Name one in X-Company-Id.",
+    );
   return seat;
 }
 

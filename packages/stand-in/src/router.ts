@@ -10,7 +10,7 @@ import {
 } from "@yacht-charter/protocol";
 import { Refusal } from "@yacht-charter/rules";
 import { holderOf, occasionOf, seatOf } from "./access.ts";
-import type { CompanyCall, FileReply, OpenCall } from "./handler.ts";
+import type { CompanyCall, FileReply, OpenCall, UserCall } from "./handler.ts";
 import { handlers } from "./routes/index.ts";
 
 type AnyHandler = (input: unknown, call: OpenCall) => unknown;
@@ -30,7 +30,6 @@ const table = (Object.entries(routes) as [RouteName, RouteSpec][])
 
 /** Answers one HTTP request, in the order of the real server: route, token, role, input, key. */
 export function answer(base: OpenCall, url: URL, init: RequestInit): Response {
-  if (url.pathname === "/health") return json(200, { status: "ok" });
   try {
     const match = table.find(
       ({ route, pattern }) =>
@@ -50,12 +49,11 @@ export function answer(base: OpenCall, url: URL, init: RequestInit): Response {
       body: route.upload ? init.body : parseJson(init.body),
     });
     const run = (): unknown => handler(input, call);
-    const key = route.method === "POST" && headers.get("Idempotency-Key");
+    const key = route.method !== "GET" && headers.get("Idempotency-Key");
+    const scope = [url.pathname, name, headers.get("X-Company-Id"), key].join();
     return replyOf(
       route,
-      key && "tenant" in call
-        ? once(call, `${name} ${key}`, input, run)
-        : run(),
+      key && "user" in call ? once(call, scope, input, run) : run(),
     );
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
@@ -67,7 +65,7 @@ function admit(
   base: OpenCall,
   { access }: RouteSpec,
   headers: Headers,
-): OpenCall | CompanyCall {
+): OpenCall | UserCall | CompanyCall {
   if (access === "open") return base;
   const { store, live } = base;
   const token = headers.get("Authorization")?.replace("Bearer ", "") ?? "";
@@ -90,16 +88,16 @@ function admit(
 
 /** A repeat gets the first reply. Refusals are not kept. */
 function once(
-  { tenant, user }: CompanyCall,
+  { store, user }: UserCall,
   key: string,
   input: unknown,
   run: () => unknown,
 ): unknown {
   const scope = `${user.id} ${key}`;
   const fingerprint = JSON.stringify(input);
-  const first = tenant.replies.get(scope) ?? { fingerprint, reply: run() };
+  const first = store.replies.get(scope) ?? { fingerprint, reply: run() };
   if (first.fingerprint !== fingerprint) throw alreadySaved(first.reply);
-  tenant.replies.set(scope, first);
+  store.replies.set(scope, first);
   return first.reply;
 }
 

@@ -26,8 +26,6 @@ export interface Tenant {
   ledgers: Ledger[];
   /** Those that belong to no booking. The others are in their ledgers. */
   payouts: Payout[];
-  /** The first reply to each idempotency key. */
-  replies: Map<string, { fingerprint: string; reply: unknown }>;
 }
 
 export interface Seat {
@@ -52,6 +50,8 @@ export class Store {
   /** Each token's user id. */
   readonly accessTokens = new Map<string, string>();
   readonly refreshTokens = new Map<string, string>();
+  /** The first reply to each idempotency key. */
+  readonly replies = new Map<string, { fingerprint: string; reply: unknown }>();
   readonly outbox: SentMail[] = [];
   mailFails = false;
   /** Null follows the system's clock. */

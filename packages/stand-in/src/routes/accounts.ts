@@ -1,5 +1,5 @@
 import { limits } from "@yacht-charter/protocol";
-import { addHours, invalidField } from "@yacht-charter/rules";
+import { addHours, Refusal } from "@yacht-charter/rules";
 import { holderOf, issueTokens, userByEmail } from "../access.ts";
 import type { Handlers } from "../handler.ts";
 import { acceptInvitations } from "../invitations.ts";
@@ -24,7 +24,7 @@ export const accountHandlers: Handlers = {
       sent.expiresAt > store.now() &&
       sent.code === code;
     if (!valid)
-      throw invalidField("code", "This code is wrong or has expired.");
+      throw new Refusal("unauthorized", "This code is wrong or has expired.");
     store.codes.delete(email);
     const user = userByEmail(store, email);
     acceptInvitations(call, user);
@@ -49,7 +49,7 @@ export const accountHandlers: Handlers = {
         const { id, name, currency, timeZone } = tenant.company;
         return { id, name, role, currency, timeZone, agentLinkId };
       })
-      .sort((a, b) => a.name.localeCompare(b.name));
+      .sort((a, b) => Number(a.role === "agent") - Number(b.role === "agent"));
     return { ...user, companies };
   },
 };

@@ -37,7 +37,7 @@ function staysTouching(call: CompanyCall, window: DateRange): Booking[] {
   const fleet = fleetSeenBy(call.role, call.tenant.yachts);
   return staysOf(call.tenant).filter(
     ({ yachtId, startDate, endDate }) =>
-      fleet.some(({ id }) => id === yachtId) &&
+      (call.role !== "agent" || fleet.some(({ id }) => id === yachtId)) &&
       startDate <= window.endDate &&
       endDate >= window.startDate,
   );

@@ -29,7 +29,6 @@ export const companyHandlers: Handlers = {
       yachts: [],
       ledgers: [],
       payouts: [],
-      replies: new Map(),
     });
     return companyView(company, firstCounters);
   },

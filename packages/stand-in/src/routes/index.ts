@@ -12,6 +12,11 @@ import { transferHandlers } from "./transfer.ts";
 import { yachtHandlers } from "./yachts.ts";
 
 export const handlers: Handlers = {
+  getHealth: () => ({
+    status: "ok",
+    version: "stand-in",
+    database: "embedded",
+  }),
   ...accountHandlers,
   ...agentHandlers,
   ...bookingHandlers,
