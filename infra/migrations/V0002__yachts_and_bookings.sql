@@ -83,7 +83,7 @@ CREATE TABLE bookings (
 );
 
 CREATE INDEX bookings_calendar ON bookings (company_id, end_date, start_date) WHERE status <> 'cancelled';
-CREATE INDEX bookings_by_yacht ON bookings (company_id, yacht_id, end_date);
+CREATE INDEX bookings_by_yacht ON bookings (company_id, yacht_id, end_date, start_date);
 CREATE INDEX bookings_by_start ON bookings (company_id, start_date, id);
 CREATE INDEX bookings_by_agent ON bookings (company_id, agent_link_id, start_date, id) WHERE agent_link_id IS NOT NULL;
 CREATE INDEX bookings_open_options ON bookings (company_id, option_expires_at, id) WHERE status = 'option';

@@ -21,6 +21,7 @@ import { LedgersModule } from "./modules/ledgers/ledgers.module.ts";
 import { LiveModule } from "./modules/live/live.module.ts";
 import { MembersModule } from "./modules/members/members.module.ts";
 import { OperationsModule } from "./modules/operations/operations.module.ts";
+import { RateLimitGuard } from "./modules/operations/rate-limit.guard.ts";
 import { PerformanceModule } from "./modules/performance/performance.module.ts";
 import { ReceivablesModule } from "./modules/receivables/receivables.module.ts";
 import { YachtsModule } from "./modules/yachts/yachts.module.ts";
@@ -50,6 +51,8 @@ import { YachtsModule } from "./modules/yachts/yachts.module.ts";
     YachtsModule,
   ],
   providers: [
+    // First, so that refused calls count too and a limited caller costs no query.
+    { provide: APP_GUARD, useClass: RateLimitGuard },
     { provide: APP_GUARD, useClass: AccessGuard },
     { provide: APP_FILTER, useClass: ErrorFilter },
   ],

@@ -1,6 +1,7 @@
 import { Injectable, type OnModuleInit } from "@nestjs/common";
 import { Refusal } from "@yacht-charter/rules";
 import jwt from "jsonwebtoken";
+import { LRUCache } from "lru-cache";
 import {
   createHmac,
   createSecretKey,
@@ -12,6 +13,8 @@ import type { SignedIn } from "./caller.ts";
 
 const ACCESS_TOKEN_SECONDS = 15 * 60;
 
+type Bearer = SignedIn & { expiresAtMs: number };
+
 export const signInAgain = (): Refusal =>
   new Refusal("unauthorized", "Please sign in again.");
 
@@ -20,6 +23,7 @@ export const signInAgain = (): Refusal =>
 export class Tokens implements OnModuleInit {
   // jsonwebtoken would parse a string secret again on every call.
   private key!: KeyObject;
+  private readonly verified = new LRUCache<string, Bearer>({ max: 5000 });
 
   constructor(private readonly database: Database) {}
 
@@ -40,18 +44,10 @@ export class Tokens implements OnModuleInit {
     });
   }
 
-  verify(token: string): SignedIn & { expiresAtMs: number } {
-    try {
-      const claims = jwt.verify(token, this.key, { algorithms: ["HS256"] });
-      const { sub, email, exp } = claims as {
-        sub: string;
-        email: string;
-        exp: number;
-      };
-      return { userId: sub, email, expiresAtMs: exp * 1000 };
-    } catch {
-      throw signInAgain();
-    }
+  verify(token: string): Bearer {
+    const bearer = this.verified.get(token) ?? this.decode(token);
+    if (bearer.expiresAtMs <= Date.now()) throw signInAgain();
+    return bearer;
   }
 
   /** The form in which codes and refresh tokens are stored. */
@@ -59,5 +55,21 @@ export class Tokens implements OnModuleInit {
     return createHmac("sha256", this.key)
       .update(`stored:${secret}`)
       .digest("base64url");
+  }
+
+  private decode(token: string): Bearer {
+    try {
+      const claims = jwt.verify(token, this.key, { algorithms: ["HS256"] });
+      const { sub, email, exp } = claims as {
+        sub: string;
+        email: string;
+        exp: number;
+      };
+      const bearer = { userId: sub, email, expiresAtMs: exp * 1000 };
+      this.verified.set(token, bearer);
+      return bearer;
+    } catch {
+      throw signInAgain();
+    }
   }
 }

@@ -1,13 +1,21 @@
 import { Injectable } from "@nestjs/common";
-import type { Announcement } from "@yacht-charter/protocol";
-import { dateIn, type Company, type Occasion } from "@yacht-charter/rules";
+import { alreadySaved, type Announcement } from "@yacht-charter/protocol";
+import {
+  dateIn,
+  newest,
+  Refusal,
+  type Company,
+  type Occasion,
+} from "@yacht-charter/rules";
+import { zip } from "es-toolkit";
 import { v7 as newId } from "uuid";
 import type { KeyedRequest } from "../access/caller.ts";
 import { Clock } from "../clock.ts";
 import { Database } from "../database/database.ts";
 import type { Transaction } from "../database/transaction.ts";
 import { ChangeFeed } from "./change-feed.ts";
-import { earlierReply, storeReply } from "./idempotency.ts";
+import { earlierReplies, storeReplies } from "./idempotency.ts";
+import { replyOf, type Outcome } from "./outcome.ts";
 
 /** A caller, or the scheduler. */
 export interface Actor {
@@ -60,41 +68,88 @@ export class CompanyWrites {
     actor: Actor,
     work: (write: Write) => Promise<Reply>,
   ): Promise<Reply> {
-    const { company, keyed } = actor;
-    const { reply, committed } = await this.database.transaction(
-      async (sql) => {
-        const earlier = keyed && (await earlierReply(sql, company.id, keyed));
-        if (earlier) return { reply: earlier.reply as Reply };
+    const outcomes = await this.runTogether([actor], async (write) => [
+      await work(write),
+    ]);
+    return replyOf(outcomes[0] as Outcome<Reply>);
+  }
 
-        const announcements: Announcement[] = [];
-        const actions: (() => void)[] = [];
-        const occasion = this.occasionFor(actor);
-        const reply = await work({
+  /**
+   * Several requests to one company, with different keys, in one transaction. `work` gets
+   * those that were not saved before, and must write nothing for one that it refuses.
+   */
+  async runTogether<Request extends Actor, Reply>(
+    requests: readonly Request[],
+    work: (write: Write, fresh: Request[]) => Promise<Outcome<Reply>[]>,
+  ): Promise<Outcome<Reply>[]> {
+    const companyId = newest(requests).company.id;
+    const { outcomes, publish } = await this.database.transaction(
+      async (sql) => {
+        const earlier = await earlierReplies(
           sql,
-          companyId: company.id,
-          occasion,
-          announce: (...more) => announcements.push(...more),
-          afterCommit: (action) => actions.push(action),
-        });
-        if (keyed) storeReply(sql, company.id, keyed, reply, occasion.now);
-        const raised = sql.defer<{ revision: number }>(
-          "UPDATE company_counters SET revision = revision + 1 WHERE company_id = $1 RETURNING revision",
-          [company.id],
+          companyId,
+          requests.flatMap(({ keyed }) => keyed ?? []),
         );
-        return { reply, committed: { raised, announcements, actions } };
+        const outcomes = new Map<Request, Outcome<Reply>>();
+        for (const request of requests) {
+          const saved = request.keyed && earlier.get(request.keyed.scope);
+          if (!saved) continue;
+          const isRepeat = saved.fingerprint === request.keyed?.fingerprint;
+          outcomes.set(
+            request,
+            isRepeat ? (saved.reply as Reply) : alreadySaved(saved.reply),
+          );
+        }
+        const fresh = requests.filter((request) => !outcomes.has(request));
+        if (fresh.length === 0) return { outcomes };
+
+        const { write, seal } = this.begin(sql, newest(fresh));
+        for (const [request, outcome] of zip(fresh, await work(write, fresh)))
+          outcomes.set(request, outcome);
+        const accepted = fresh.filter(
+          (request) => !(outcomes.get(request) instanceof Refusal),
+        );
+        const toStore = accepted.flatMap((request) =>
+          request.keyed
+            ? { ...request.keyed, reply: outcomes.get(request) }
+            : [],
+        );
+        storeReplies(sql, companyId, toStore, write.occasion.now);
+        return { outcomes, publish: accepted.length > 0 ? seal() : undefined };
       },
     );
+    await publish?.();
+    return requests.map((request) => outcomes.get(request) as Outcome<Reply>);
+  }
 
-    if (committed) {
-      // A company that was just deleted has no counters.
-      const revision = (await committed.raised)[0]?.revision ?? 0;
-      this.feed.publish({
-        companyId: company.id,
-        revision,
-        announcements: committed.announcements,
-      });
-      for (const action of committed.actions) action();
-    }
-    return reply;
+  /** `seal` is a write's last statement, and returns what is left to do after the commit. */
+  private begin(
+    sql: Transaction,
+    actor: Actor,
+  ): { write: Write; seal: () => () => Promise<void> } {
+    const companyId = actor.company.id;
+    const announcements: Announcement[] = [];
+    const actions: (() => void)[] = [];
+    return {
+      write: {
+        sql,
+        companyId,
+        occasion: this.occasionFor(actor),
+        announce: (...more) => announcements.push(...more),
+        afterCommit: (action) => actions.push(action),
+      },
+      seal: () => {
+        const raised = sql.defer<{ revision: number }>(
+          "UPDATE company_counters SET revision = revision + 1 WHERE company_id = $1 RETURNING revision",
+          [companyId],
+        );
+        return async () => {
+          // A company that was just deleted has no counters.
+          const revision = (await raised)[0]?.revision ?? 0;
+          this.feed.publish({ companyId, revision, announcements });
+          for (const action of actions) action();
+        };
+      },
+    };
   }
 }

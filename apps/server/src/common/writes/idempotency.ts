@@ -1,39 +1,70 @@
-import { alreadySaved } from "@yacht-charter/protocol";
 import type { Instant } from "@yacht-charter/rules";
 import type { KeyedRequest } from "../access/caller.ts";
+import { Table } from "../database/table.ts";
 import type { Transaction } from "../database/transaction.ts";
 
-/** Waits for a request with the same key that is still running, then gives its reply if it saved. */
-export async function earlierReply(
-  sql: Transaction,
-  companyId: string,
-  { scope, fingerprint }: KeyedRequest,
-): Promise<{ reply: unknown } | undefined> {
-  void sql.defer("SELECT pg_advisory_xact_lock(hashtextextended($1, 0))", [
-    companyId + scope,
-  ]);
-  const stored = await sql.row<{ fingerprint: string; reply: string }>(
-    "SELECT fingerprint, reply FROM idempotency_keys WHERE company_id = $1 AND scope = $2",
-    [companyId, scope],
-  );
-  if (!stored) return undefined;
-  const reply: unknown = JSON.parse(stored.reply);
-  if (stored.fingerprint !== fingerprint) throw alreadySaved(reply);
-  return { reply };
+interface StoredReply extends KeyedRequest {
+  companyId: string;
+  reply: string;
+  createdAt: Instant;
 }
 
-export function storeReply(
+const keysTable = new Table<StoredReply>(
+  "idempotency_keys",
+  {
+    companyId: true,
+    scope: true,
+    fingerprint: true,
+    reply: true,
+    createdAt: true,
+  },
+  { key: ["company_id", "scope"] },
+);
+
+export interface EarlierReply {
+  fingerprint: string;
+  reply: unknown;
+}
+
+/** Waits for requests with the same keys that are still running, then gives what they saved, by scope. */
+export async function earlierReplies(
   sql: Transaction,
   companyId: string,
-  keyed: KeyedRequest,
-  reply: unknown,
-  now: Instant,
+  requests: readonly KeyedRequest[],
+): Promise<Map<string, EarlierReply>> {
+  if (requests.length === 0) return new Map();
+  const scopes = requests.map(({ scope }) => scope).sort();
+  void sql.defer(
+    "SELECT pg_advisory_xact_lock(hashtextextended($1 || scope, 0)) FROM unnest($2::text[]) scope",
+    [companyId, scopes],
+  );
+  // The LIMIT holds the planner to one probe of the key per request, even on a table that was just empty.
+  const stored = await sql.rows<StoredReply>(
+    `SELECT scope, fingerprint, reply FROM unnest($2::text[]) wanted,
+     LATERAL (SELECT * FROM idempotency_keys WHERE company_id = $1 AND scope = wanted LIMIT 1) stored`,
+    [companyId, scopes],
+  );
+  return new Map(
+    stored.map(({ scope, fingerprint, reply }) => [
+      scope,
+      { fingerprint, reply: JSON.parse(reply) },
+    ]),
+  );
+}
+
+export function storeReplies(
+  sql: Transaction,
+  companyId: string,
+  answered: readonly (KeyedRequest & { reply: unknown })[],
+  createdAt: Instant,
 ): void {
-  void sql.defer("INSERT INTO idempotency_keys VALUES ($1, $2, $3, $4, $5)", [
-    companyId,
-    keyed.scope,
-    keyed.fingerprint,
-    JSON.stringify(reply ?? null),
-    now,
-  ]);
+  keysTable.insert(
+    sql,
+    answered.map((each) => ({
+      ...each,
+      companyId,
+      createdAt,
+      reply: JSON.stringify(each.reply ?? null),
+    })),
+  );
 }

@@ -17,8 +17,12 @@ const staysWith = (fields: readonly (keyof YachtStaySource)[]): string => `
 const FLEET_STAYS = `${staysWith(calendarFields)}
   AND end_date BETWEEN $2 AND $3::date + ${MAX_NIGHTS} AND start_date <= $3 ORDER BY end_date, start_date, yacht_id`;
 
-const YACHT_STAYS = `${staysWith(yachtStayFields)}
-  AND yacht_id = $2 AND daterange(start_date, end_date) && daterange($3::date - 1, $4::date + 1) ORDER BY start_date`;
+const YACHT_STAYS = `
+  SELECT stay.* FROM unnest($2::uuid[], $3::date[], $4::date[]) wanted (yacht_id, first_day, last_day),
+  LATERAL (
+    ${staysWith(yachtStayFields)} AND b.yacht_id = wanted.yacht_id
+      AND end_date BETWEEN first_day AND last_day + ${MAX_NIGHTS} AND start_date <= last_day ORDER BY end_date
+  ) stay`;
 
 /** Options, confirmed bookings and blocks that touch a window, on its first and last day too. */
 @Injectable()
@@ -37,11 +41,20 @@ export class StaysRepository {
     yachtId: string,
     window: DateRange,
   ): Promise<YachtStaySource[]> {
+    return this.ofYachts(sql, companyId, [{ ...window, yachtId }]);
+  }
+
+  /** Each yacht in a window of its own. */
+  ofYachts(
+    sql: Sql,
+    companyId: string,
+    windows: readonly (DateRange & { yachtId: string })[],
+  ): Promise<YachtStaySource[]> {
     return sql.rows(YACHT_STAYS, [
       companyId,
-      yachtId,
-      window.startDate,
-      window.endDate,
+      windows.map(({ yachtId }) => yachtId),
+      windows.map(({ startDate }) => startDate),
+      windows.map(({ endDate }) => endDate),
     ]);
   }
 }

@@ -1,9 +1,9 @@
 import { Inject, Injectable } from "@nestjs/common";
 import { forOperators } from "@yacht-charter/protocol";
 import {
-  addHours,
+  INVITATION_DAYS,
+  invitationCutoff,
   Refusal,
-  type Instant,
   type Role,
 } from "@yacht-charter/rules";
 import type { Caller, SignedIn } from "../../common/access/caller.ts";
@@ -17,7 +17,6 @@ import {
 } from "../../common/writes/company-writes.ts";
 import { InvitationsRepository } from "./invitations.repository.ts";
 
-const INVITATION_DAYS = 14;
 const INVITED_AS: Record<Role, string> = {
   owner: "an owner",
   staff: "a member of staff",
@@ -60,7 +59,7 @@ export class InvitationsService {
   }
 
   async acceptPending(user: SignedIn): Promise<void> {
-    const cutoff = this.cutoff();
+    const cutoff = invitationCutoff(this.clock.now());
     for (const company of await this.repository.companiesInviting(
       this.database,
       user.email,
@@ -73,7 +72,7 @@ export class InvitationsService {
   }
 
   async expireLapsed(): Promise<void> {
-    const cutoff = this.cutoff();
+    const cutoff = invitationCutoff(this.clock.now());
     for (const company of await this.repository.companiesWithLapsed(
       this.database,
       cutoff,
@@ -82,9 +81,5 @@ export class InvitationsService {
         this.repository.expire(write, cutoff);
         write.announce(forOperators({ type: "access.changed" }));
       });
-  }
-
-  private cutoff(): Instant {
-    return addHours(this.clock.now(), -24 * INVITATION_DAYS);
   }
 }
