@@ -16,6 +16,7 @@ import { bookingSummarySchema } from "../booking-views.ts";
 import * as field from "../fields.ts";
 import { forOperators, type Announcement } from "../live.ts";
 import { EVERY_ROLE, OPERATORS, type RouteSpec } from "../route.ts";
+import { exportQuery } from "./transfer.ts";
 
 export const agentTermsInput = z.object({
   name: field.line,
@@ -146,7 +147,7 @@ export const agentRoutes = {
     path: "/agents/:id/statement.csv",
     summary: "The lines of a commission statement, for a spreadsheet",
     access: EVERY_ROLE,
-    query: reportPeriodInput,
+    query: exportQuery,
     download: "text/csv",
   },
   listPayouts: {

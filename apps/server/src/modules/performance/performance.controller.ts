@@ -1,0 +1,77 @@
+import { Controller, Res, StreamableFile } from "@nestjs/common";
+import type { RouteReply } from "@yacht-charter/protocol";
+import type { Response } from "express";
+import { Call, type CallTo } from "../../common/http/call.decorator.ts";
+import { sendCached } from "../../common/http/reply-cache.ts";
+import { Route } from "../../common/http/route.decorator.ts";
+import { PerformanceService } from "./performance.service.ts";
+import { StatementService } from "./statement.service.ts";
+
+@Controller()
+export class PerformanceController {
+  constructor(
+    private readonly figures: PerformanceService,
+    private readonly statements: StatementService,
+  ) {}
+
+  @Route("listAgents")
+  async ranking(
+    @Call() { caller, query }: CallTo<"listAgents">,
+    @Res() response: Response,
+  ): Promise<void> {
+    sendCached(response, await this.figures.ranking(caller, query));
+  }
+
+  @Route("getAgentPerformance")
+  async performance(
+    @Call() { caller, params, query }: CallTo<"getAgentPerformance">,
+    @Res() response: Response,
+  ): Promise<void> {
+    sendCached(
+      response,
+      await this.figures.performance(caller, params.id, query),
+    );
+  }
+
+  @Route("listAgentBookings")
+  bookings(
+    @Call() { caller, params, query }: CallTo<"listAgentBookings">,
+  ): Promise<RouteReply<"listAgentBookings">> {
+    return this.figures.bookingsBehind(caller, params.id, query);
+  }
+
+  @Route("listAgentRequests")
+  requests(
+    @Call() { caller, query }: CallTo<"listAgentRequests">,
+  ): Promise<RouteReply<"listAgentRequests">> {
+    return this.figures.openRequests(caller, query);
+  }
+
+  @Route("getStatementPdf")
+  async pdf(
+    @Call() { caller, params, query }: CallTo<"getStatementPdf">,
+    @Res({ passthrough: true }) response: Response,
+  ): Promise<StreamableFile> {
+    const { name, content } = await this.statements.pdf(
+      caller,
+      params.id,
+      query,
+    );
+    response.attachment(`${name}.pdf`);
+    return new StreamableFile(content);
+  }
+
+  @Route("getStatementCsv")
+  async csv(
+    @Call() { caller, params, query }: CallTo<"getStatementCsv">,
+    @Res({ passthrough: true }) response: Response,
+  ): Promise<StreamableFile> {
+    const { name, content } = await this.statements.csv(
+      caller,
+      params.id,
+      query,
+    );
+    response.attachment(`${name}.csv`);
+    return new StreamableFile(content);
+  }
+}
