@@ -26,6 +26,14 @@ export interface Tenant {
   ledgers: Ledger[];
   /** Those that belong to no booking. The others are in their ledgers. */
   payouts: Payout[];
+  /** The keys of the spreadsheet rows that became bookings. */
+  importedRows: Set<string>;
+  feeds: {
+    userId: string;
+    yachtId: string;
+    token: string;
+    createdAt: Instant;
+  }[];
 }
 
 export interface Seat {

@@ -29,6 +29,8 @@ export const companyHandlers: Handlers = {
       yachts: [],
       ledgers: [],
       payouts: [],
+      importedRows: new Set(),
+      feeds: [],
     });
     return companyView(company, firstCounters);
   },
