@@ -1,4 +1,4 @@
-import { installAndBuild, runTypeScript } from "./lib/workspace.mjs";
+import { installAndBuild, importTypeScript } from "./lib/workspace.mjs";
 
 await installAndBuild();
-await runTypeScript("tests/demo/run-demo.ts");
+await importTypeScript("tests/demo/run-demo.ts");

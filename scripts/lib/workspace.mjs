@@ -43,9 +43,8 @@ export async function installAndBuild() {
   await precompress(join(rootDir, "apps/mobile/dist"));
 }
 
-/** Runs a TypeScript program in this process, so that it gets the arguments and the signals. */
-export async function runTypeScript(path) {
-  const { register } = await import("tsx/esm/api");
-  register();
+/** Loads TypeScript into this process, so that a program gets the arguments and the signals. */
+export async function importTypeScript(path) {
+  await import("tsx/esm");
   return import(new URL(`../../${path}`, import.meta.url).href);
 }
