@@ -12,10 +12,10 @@ import {
   Section,
   Text,
 } from "@/components/ui";
+import { describeYacht } from "@/features/yachts/describe-yacht";
 import { useApiQuery, useYachts } from "@/lib/api";
 import { switchCompany } from "@/lib/session";
 import { agentHomeText } from "@/lib/strings/agent-home";
-import { yachtTypeLabels } from "@/lib/strings/labels";
 import { useOperators, type Operator } from "./use-operators";
 
 const text = agentHomeText.fleets;
@@ -59,7 +59,7 @@ function OperatorFleet({ operator }: { operator: Operator }): ReactElement {
       <Row
         key={yacht.id}
         title={yacht.name}
-        subtitle={`${yachtTypeLabels[yacht.type]} · ${yacht.base} · ${text.berths(yacht.berths)}`}
+        subtitle={describeYacht(yacht)}
         value={yacht.seasons.length > 0 ? text.from(price) : price}
         trailing={<Text variant="caption">{text.perWeek}</Text>}
         chevron

@@ -28,11 +28,11 @@ import {
 } from "@/components/ui";
 import { StayPicker } from "@/features/booking-form/stay-picker";
 import { useYachtStays } from "@/features/booking-form/use-yacht-stays";
+import { describeYacht } from "@/features/yachts/describe-yacht";
 import { useApiMutation, useYachts } from "@/lib/api";
 import { useSubmit, useZodForm } from "@/lib/forms";
 import { useMembership } from "@/lib/session";
 import { agentHomeText } from "@/lib/strings/agent-home";
-import { yachtTypeLabels } from "@/lib/strings/labels";
 import { useToday } from "@/lib/use-today";
 import { RequestPrice } from "./request-price";
 
@@ -152,10 +152,10 @@ function RequestForm({
         control={control}
         name="yachtId"
         label={text.yacht}
-        choices={fleet.map(({ id, name, type, base, berths }) => ({
-          value: id,
-          label: name,
-          detail: `${yachtTypeLabels[type]} · ${base} · ${agentHomeText.fleets.berths(berths)}`,
+        choices={fleet.map((choice) => ({
+          value: choice.id,
+          label: choice.name,
+          detail: describeYacht(choice),
         }))}
       />
       <StayPicker

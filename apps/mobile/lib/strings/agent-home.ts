@@ -6,7 +6,6 @@ export const agentHomeText = {
     operators: (count: number): string => countOf(count, "operator"),
     availability: "Availability",
     availabilityOf: (operator: string): string => `Availability of ${operator}`,
-    berths: (berths: number): string => countOf(berths, "berth"),
     from: (price: string): string => `from ${price}`,
     perWeek: "a week",
     showAll: (count: number): string => `Show all ${count} yachts`,

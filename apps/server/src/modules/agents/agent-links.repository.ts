@@ -9,7 +9,6 @@ import { agentLinksTable } from "../../common/database/tables.ts";
 import type { Write } from "../../common/writes/company-writes.ts";
 
 const LINKS = `SELECT ${agentLinksTable.columns()} FROM agent_links WHERE company_id = $1`;
-const LINK = `${LINKS} AND id = $2`;
 
 @Injectable()
 export class AgentLinksRepository {
@@ -19,22 +18,27 @@ export class AgentLinksRepository {
     agentLinkId: string,
   ): Promise<AgentLink> {
     return found(
-      await sql.row<AgentLink>(LINK, [companyId, agentLinkId]),
-      "agent",
-    );
-  }
-
-  async lock(
-    { sql, companyId }: Write,
-    agentLinkId: string,
-  ): Promise<AgentLink> {
-    return found(
-      await sql.row<AgentLink>(`${LINK} FOR NO KEY UPDATE`, [
+      await sql.row<AgentLink>(`${LINKS} AND id = $2`, [
         companyId,
         agentLinkId,
       ]),
       "agent",
     );
+  }
+
+  async lock(write: Write, agentLinkId: string): Promise<AgentLink> {
+    return found((await this.lockAll(write, [agentLinkId]))[0], "agent");
+  }
+
+  /** In the order of their ids, so that two writers cannot deadlock. An unknown id is left out. */
+  lockAll(
+    { sql, companyId }: Write,
+    agentLinkIds: readonly string[],
+  ): Promise<AgentLink[]> {
+    return sql.rows(`${LINKS} AND id = ANY($2) ORDER BY id FOR NO KEY UPDATE`, [
+      companyId,
+      agentLinkIds,
+    ]);
   }
 
   all(sql: Sql, companyId: string): Promise<AgentLink[]> {

@@ -1,6 +1,7 @@
 import { Controller, Res, StreamableFile } from "@nestjs/common";
 import type { RouteReply } from "@yacht-charter/protocol";
 import type { Response } from "express";
+import { csvFile } from "../../common/csv/csv-file.ts";
 import { Call, type CallTo } from "../../common/http/call.decorator.ts";
 import { sendCached } from "../../common/http/reply-cache.ts";
 import { Route } from "../../common/http/route.decorator.ts";
@@ -64,14 +65,12 @@ export class PerformanceController {
   @Route("getStatementCsv")
   async csv(
     @Call() { caller, params, query }: CallTo<"getStatementCsv">,
-    @Res({ passthrough: true }) response: Response,
   ): Promise<StreamableFile> {
     const { name, content } = await this.statements.csv(
       caller,
       params.id,
       query,
     );
-    response.attachment(`${name}.csv`);
-    return new StreamableFile(content);
+    return csvFile(`${name}.csv`, content);
   }
 }
