@@ -6,7 +6,7 @@ import { useSubmit, useZodForm } from "@/lib/forms";
 import { correction } from "@/lib/strings/invoicing";
 
 export interface ReasonSheetProps {
-  route: "voidInvoice" | "reversePayment";
+  route: "voidInvoice" | "reversePayment" | "reversePayout";
   id: string;
   /** Also names the button. */
   title: string;
