@@ -6,7 +6,7 @@ export type RowStay = Stay & { row: number };
 
 const compare = (a: string, b: string): number => Number(a > b) - Number(a < b);
 
-/** The rows that share a night with another row or a saved booking, found in one sweep. */
+/** The rows that must give way to another row or a saved booking, found in one sweep. */
 export function rowClashes(
   rows: readonly RowStay[],
   saved: readonly Stay[],
@@ -16,26 +16,23 @@ export function rowClashes(
       compare(a.yachtId, b.yachtId) || compare(a.startDate, b.startDate),
   );
   const errors: RowError[] = [];
-  let longest: (typeof stays)[number] | undefined;
+  let holder: (typeof stays)[number] | undefined;
   for (const stay of stays) {
-    if (longest?.yachtId !== stay.yachtId) {
-      longest = stay;
+    if (holder?.yachtId !== stay.yachtId || holder.endDate <= stay.startDate) {
+      holder = stay;
       continue;
     }
-    if (stay.startDate < longest.endDate) {
-      const [first, later] =
-        (longest.row ?? 0) < (stay.row ?? 0)
-          ? [longest, stay]
-          : [stay, longest];
-      if (later.row)
-        errors.push({
-          row: later.row,
-          message: first.row
-            ? `Clashes with row ${first.row}, ${formatRange(first)}.`
-            : describeClash(first),
-        });
-    }
-    if (stay.endDate > longest.endDate) longest = stay;
+    // A saved booking or the earlier row keeps the nights.
+    const [kept, refused]: [typeof stay, typeof stay] =
+      (holder.row ?? 0) < (stay.row ?? 0) ? [holder, stay] : [stay, holder];
+    holder = kept;
+    if (refused.row)
+      errors.push({
+        row: refused.row,
+        message: kept.row
+          ? `Clashes with row ${kept.row}, ${formatRange(kept)}.`
+          : describeClash(kept),
+      });
   }
   return errors;
 }
