@@ -158,3 +158,37 @@ test("pages of any list join up with nothing lost or repeated", async () => {
     ).toMatchObject({ status: 422 });
   }
 });
+
+test("a search with very many matches finds the same", async () => {
+  const owner = await server.operator();
+  const yacht = await owner.addYacht();
+  for (const [index, clientName] of [
+    "Weber",
+    "Weber",
+    "Weber",
+    "Rossi",
+  ].entries()) {
+    const startDate = addDays("2027-06-05", 7 * index);
+    const { invoices } = await owner.book(yacht, {
+      clientName,
+      startDate,
+      endDate: addDays(startDate, 7),
+    });
+    await server.sql(
+      `INSERT INTO invoices
+       SELECT copy.* FROM invoices i, generate_series(1, 199) n, jsonb_populate_record(i,
+         jsonb_build_object('id', gen_random_uuid(), 'position', n, 'number', i.number || '/' || n)) copy
+       WHERE i.id = $1`,
+      [invoices[0].id],
+    );
+  }
+  const count = async (q) =>
+    (await owner.api.call("getReceivables", { query: { q } })).all.count;
+  expect([await count("weber"), await count("adr-2027")]).toEqual([600, 800]);
+  const { items } = await owner.api.call("listInvoices", {
+    query: { q: "weber", limit: 200 },
+  });
+  expect(items.map(({ clientName }) => clientName)).toEqual(
+    Array(200).fill("Weber"),
+  );
+});

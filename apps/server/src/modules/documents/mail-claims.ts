@@ -1,10 +1,10 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import { Injectable } from "@nestjs/common";
-import { EMAIL_NOT_SENT } from "@yacht-charter/protocol";
+import { alreadySaved, EMAIL_NOT_SENT } from "@yacht-charter/protocol";
 import { Refusal } from "@yacht-charter/rules";
 import type { Caller, KeyedRequest } from "../../common/access/caller.ts";
 import { Database } from "../../common/database/database.ts";
-import { earlierReply } from "../../common/writes/idempotency.ts";
+import { earlierReplies } from "../../common/writes/idempotency.ts";
 
 const LOOK_AGAIN_MS = 200;
 const MOST_LOOKS = 25;
@@ -41,8 +41,10 @@ export class MailClaims {
     keyed: KeyedRequest,
   ): Promise<{ reply: unknown } | "ours" | "taken"> {
     return this.database.transaction(async (sql) => {
-      const earlier = await earlierReply(sql, companyId, keyed);
-      if (earlier) return earlier;
+      const replies = await earlierReplies(sql, companyId, [keyed]);
+      const earlier = replies.get(keyed.scope);
+      if (earlier?.fingerprint === keyed.fingerprint) return earlier;
+      if (earlier) throw alreadySaved(earlier.reply);
       const claimed = await sql.row(
         `INSERT INTO mail_claims VALUES ($1, $2, now() + interval '1 minute')
          ON CONFLICT (company_id, scope) DO UPDATE SET expires_at = EXCLUDED.expires_at

@@ -1,7 +1,5 @@
 import { DUE_SOON_DAYS, type InvoiceFilter } from "@yacht-charter/protocol";
-import { foldText, type Company } from "@yacht-charter/rules";
 import type { Conditions } from "../../common/database/conditions.ts";
-import { containing } from "../../common/database/sql.ts";
 
 /** The draft of an option that lapsed was never a document. */
 export const LISTED = "(i.kind <> 'quotation' OR i.status = 'draft')";
@@ -32,31 +30,4 @@ export function filterOn(
   where: Conditions,
 ): string {
   return FILTERS[filter].replace(/\?/g, () => where.parameter(today));
-}
-
-/**
- * A search as conditions that no invoice meets twice: by number, or else by its
- * booking. Asked one by one, each can use its own index; joined by OR, neither can.
- */
-export function searchBranches(
-  company: Company,
-  q: string | undefined,
-  where: Conditions,
-): string[] {
-  if (!q) return ["true"];
-  const number = where.parameter(containing(withOwnPrefix(company, q)));
-  const text = where.parameter(containing(foldText(q)));
-  return [
-    `i.number ILIKE ${number}`,
-    `(i.number ILIKE ${number}) IS NOT TRUE AND i.booking_id IN (
-       SELECT id FROM bookings WHERE company_id = i.company_id AND search_text LIKE ${text})`,
-  ];
-}
-
-/** Numbers are stored as printed, so `car-2027` is looked for as `ČAR-2027`. */
-function withOwnPrefix({ invoicePrefix }: Company, q: string): string {
-  const [typed, prefix] = [foldText(q), foldText(invoicePrefix)];
-  return typed.startsWith(prefix)
-    ? invoicePrefix + typed.slice(prefix.length)
-    : q;
 }

@@ -13,13 +13,8 @@ import { Conditions } from "../../common/database/conditions.ts";
 import { pageFrom, readCursor } from "../../common/database/paging.ts";
 import type { Sql } from "../../common/database/sql.ts";
 import { invoicesTable } from "../../common/database/tables.ts";
-import {
-  DUE,
-  filterOn,
-  LISTED,
-  NEVER_DUE,
-  searchBranches,
-} from "./invoice-filters.ts";
+import { DUE, filterOn, LISTED, NEVER_DUE } from "./invoice-filters.ts";
+import { INVOICES, searchCondition } from "./invoice-search.ts";
 
 type Row = Omit<ListedInvoice, "overdue">;
 
@@ -64,17 +59,12 @@ export class InvoiceListRepository {
       .add("i.company_id = ?", company.id)
       .add(order.after, ...(readCursor(cursor, order.cursor) ?? [null]));
     where.add(status ? filterOn(today, status, where) : LISTED);
-    const firstFew = `ORDER BY ${order.sort} LIMIT ${where.parameter(limit + 1)}`;
-    const branches = searchBranches(company, q, where).map(
-      (branch) =>
-        `(SELECT i.* FROM invoices i WHERE ${where} AND ${branch} ${firstFew})`,
-    );
+    if (q) where.add(await searchCondition(sql, company, q, where));
 
     const rows = await sql.rows<Row>(
       `SELECT ${COLUMNS}, b.client_name AS "clientName", b.reference AS "bookingReference"
-       FROM (${branches.join(" UNION ALL ")}) i
-       JOIN bookings b ON b.company_id = i.company_id AND b.id = i.booking_id
-       ${firstFew}`,
+       FROM ${INVOICES} WHERE ${where}
+       ORDER BY ${order.sort} LIMIT ${where.parameter(limit + 1)}`,
       where.values,
     );
     return pageFrom<ListedInvoice>(

@@ -15,7 +15,8 @@ import { Conditions } from "../../common/database/conditions.ts";
 import { pageFrom, readCursor } from "../../common/database/paging.ts";
 import { containing, type Sql } from "../../common/database/sql.ts";
 import { bookingsTable } from "../../common/database/tables.ts";
-import { filterOn, LISTED, searchBranches } from "./invoice-filters.ts";
+import { filterOn, LISTED } from "./invoice-filters.ts";
+import { INVOICES, searchCondition } from "./invoice-search.ts";
 
 const BOOKING_COLUMNS = bookingsTable.columns(
   "b",
@@ -41,16 +42,15 @@ export class ReceivablesRepository {
   async sums(sql: Sql, caller: Caller, q: string): Promise<Receivables> {
     const { company, today } = caller;
     const where = toInvoice(caller, q);
-    const matches = searchBranches(company, q, where).map(
-      (branch) =>
-        `SELECT kind, status, due_date, amount, balance, refund_due
-         FROM invoices i WHERE i.company_id = $1 AND ${branch}`,
-    );
+    const matching = q ? await searchCondition(sql, company, q, where) : "true";
     const openWhere = (filter: "open" | "overdue" | "due_soon"): string =>
       tally("sum(balance)", `i WHERE ${filterOn(today, filter, where)}`);
     // A search is run once for all sums. Without one, each sum reads its own index.
     const sums = await sql.row<Receivables>(
-      `WITH i AS ${q ? "" : "NOT"} MATERIALIZED (${matches.join(" UNION ALL ")})
+      `WITH i AS ${q ? "" : "NOT"} MATERIALIZED (
+         SELECT i.kind, i.status, i.due_date, i.amount, i.balance, i.refund_due FROM ${INVOICES}
+         WHERE i.company_id = ${where.parameter(company.id)} AND ${matching}
+       )
        SELECT ${openWhere("open")} AS open,
          ${openWhere("overdue")} AS overdue,
          ${openWhere("due_soon")} AS "dueSoon",
