@@ -1,6 +1,7 @@
 import { createReadStream, createWriteStream } from "node:fs";
 import { rename, rm } from "node:fs/promises";
 import { dirname } from "node:path";
+import { Readable } from "node:stream";
 import { pipeline } from "node:stream/promises";
 import { createGunzip, createGzip } from "node:zlib";
 import * as z from "zod";
@@ -32,25 +33,34 @@ export type Batch = z.infer<typeof batchSchema>;
 export type Entry = z.infer<typeof entrySchema>;
 
 /** The file appears under its name only once it is whole and on disk. Only its owner can read it. */
-export async function writeBackupFile(
+export async function writePrivateFile(
   file: string,
-  entries: AsyncIterable<Entry>,
+  source: AsyncIterable<string | Buffer>,
+  ...transforms: NodeJS.ReadWriteStream[]
 ): Promise<void> {
   const partial = `${file}.partial`;
   try {
     await rm(partial, { force: true });
-    await pipeline(
-      async function* () {
-        for await (const entry of entries) yield `${JSON.stringify(entry)}\n`;
-      },
-      createGzip({ level: 3 }),
+    await pipeline([
+      Readable.from(source, { highWaterMark: 1 }),
+      ...transforms,
       createWriteStream(partial, { flags: "wx", mode: 0o600, flush: true }),
-    );
+    ]);
     await rename(partial, file);
     await syncFolder(dirname(file));
   } finally {
     await rm(partial, { force: true });
   }
+}
+
+export function writeBackupFile(
+  file: string,
+  entries: AsyncIterable<Entry>,
+): Promise<void> {
+  async function* lines(): AsyncGenerator<string> {
+    for await (const entry of entries) yield `${JSON.stringify(entry)}\n`;
+  }
+  return writePrivateFile(file, lines(), createGzip({ level: 3 }));
 }
 
 // Node's readline would also split at the Unicode line separators that JSON leaves in text.

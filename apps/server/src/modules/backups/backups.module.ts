@@ -1,5 +1,5 @@
 import { Module } from "@nestjs/common";
-import { DailyBackupJob } from "./daily-backup.job.ts";
+import { EmbeddedBackupsJob } from "./embedded-backups.job.ts";
 
-@Module({ providers: [DailyBackupJob] })
+@Module({ providers: [EmbeddedBackupsJob] })
 export class BackupsModule {}

@@ -52,6 +52,10 @@ export function writeBackup(database: Database, file: string): Promise<void> {
       "SET TRANSACTION ISOLATION LEVEL REPEATABLE READ, READ ONLY",
     );
     await sql.rows(BULK_SETTINGS);
-    await writeBackupFile(file, entriesOf(sql));
+    const entries = entriesOf(sql);
+    // If the disk fails first, the reading must end before the connection goes back to the pool.
+    await writeBackupFile(file, entries).finally(() =>
+      entries.return(undefined),
+    );
   });
 }

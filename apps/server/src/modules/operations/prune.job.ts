@@ -11,6 +11,7 @@ const IDEMPOTENCY_DAYS = 7;
 const PERISHABLE = [
   { table: "sign_in_codes", column: "expires_at", afterHours: 0 },
   { table: "refresh_tokens", column: "expires_at", afterHours: 0 },
+  { table: "mail_claims", column: "expires_at", afterHours: 1 },
   { table: "quotas", column: "resets_at", afterHours: 0 },
   {
     table: "idempotency_keys",

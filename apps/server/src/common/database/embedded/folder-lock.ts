@@ -19,7 +19,12 @@ function openLockFile(dataDir: string): number {
   }
 }
 
-export class FolderInUseError extends StartupError {}
+export function isFolderInUse(dataDir: string): boolean {
+  const fd = openLockFile(dataDir);
+  const free = tryLock(fd);
+  closeSync(fd);
+  return !free;
+}
 
 /**
  * Two processes on one folder would corrupt it silently. The operating system holds
@@ -29,7 +34,7 @@ export function lockFolder(dataDir: string): () => void {
   const fd = openLockFile(dataDir);
   if (tryLock(fd)) return () => closeSync(fd);
   closeSync(fd);
-  throw new FolderInUseError(
+  throw new StartupError(
     `DATA_DIR: another server is already using ${dataDir}. Stop it first, or choose another folder.`,
   );
 }
