@@ -59,7 +59,7 @@ test("a fleet is imported, shows on the calendar, and goes out again as a file a
   await chooseFile(page, bookings(8));
   await button(page, "5 Jun 2087").click();
   await expect(shown(page, "€12,940.00")).toBeVisible();
-  await expect(shown(page, "Unknown column: Skipper.")).toBeVisible();
+  await expect(shown(page, "Unknown column, left out: Skipper.")).toBeVisible();
   await screenshots(page, "import-preview");
   await button(page, "Import 2 bookings").click();
   await button(page, "Open the calendar").click();

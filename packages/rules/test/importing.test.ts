@@ -131,6 +131,7 @@ describe("numbers", () => {
 });
 
 test("text that a spreadsheet has spoiled is refused", () => {
+  expect(column("client", "#REF!")).toContain("formula's error");
   expect(column("phone", "3.85986E+11")).toContain("was shortened");
   expect(column("client", "S\ufffdren")).toContain("was lost");
   expect(column("client", " Z\u030celjka ")).toEqual(["Željka"]);

@@ -58,7 +58,7 @@ export function ImportReview(props: ImportReviewProps): ReactElement {
 
 function Summary({ kind, report, onAnswer }: ImportReviewProps): ReactElement {
   const { questions, unknownColumns, notes } = report;
-  const leftOut = [
+  const remarks = [
     ...(unknownColumns.length > 0
       ? [importText.unknownColumns(unknownColumns)]
       : []),
@@ -83,11 +83,11 @@ function Summary({ kind, report, onAnswer }: ImportReviewProps): ReactElement {
         </Card>
       ))}
       {questions.length === 0 && <Verdict kind={kind} report={report} />}
-      {leftOut.length > 0 && (
+      {remarks.length > 0 && (
         <Notice
           tone="warning"
-          title={importText.leftOut}
-          message={leftOut.join("\n")}
+          title={importText.remarks}
+          message={remarks.join("\n")}
         />
       )}
     </>

@@ -40,9 +40,9 @@ export const importText = {
   errors: (count: number): string => `${countOf(count, "problem")} to fix`,
   errorsHint: "Nothing was saved. Correct the file, then choose it again.",
   firstErrors: (count: number): string => `The first ${count} are listed.`,
-  leftOut: "Not imported",
+  remarks: "Before you import",
   unknownColumns: (names: string[]): string =>
-    `Unknown ${names.length === 1 ? "column" : "columns"}: ${names.join(", ")}.`,
+    `Unknown ${names.length === 1 ? "column" : "columns"}, left out: ${names.join(", ")}.`,
   asRead: (shown: number, all: number): string =>
     shown < all ? `The first ${shown} of ${all} rows, as read` : "As read",
   row: (row: number): string => `Row ${row}`,

@@ -122,6 +122,7 @@ Maestral,2027-07-10,2027-07-17,cancelled,Gone,2,,,,,,,,`);
       created: 3,
       skipped: 1,
       unknownColumns: ["Skipper's name"],
+      notes: [expect.stringContaining("list price is used for 3 bookings")],
     });
     expect(await saved()).toMatchObject([
       { confirmedOn: "2027-01-09", paymentStatus: "overdue", commission: 294 },

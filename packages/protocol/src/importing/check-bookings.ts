@@ -1,5 +1,6 @@
 import {
   bookingColumns,
+  countOf,
   foldText,
   hasMoney,
   importedLedger,
@@ -98,6 +99,7 @@ export function checkBookingImport(
   const agentOf = agentFinder(store.agents);
   const saved = new Map(store.stays.map((stay) => [twinKey(stay), stay]));
   const wanted: RowStay[] = [];
+  const unpriced: number[] = [];
 
   const findings = checkRows(table, bookingColumns, (values, row) => {
     if (values.status === "cancelled") {
@@ -123,10 +125,16 @@ export function checkBookingImport(
     const { yachtId, startDate, endDate, status } = input;
     if (startDate < endDate)
       wanted.push({ row, yachtId, startDate, endDate, status });
+    if (status !== "blocked" && input.basePrice === undefined)
+      unpriced.push(row);
     const parties = { yacht, agent: agentOf(values) };
     store.collect(importedLedger(input, input, parties, occasion), rowKey);
     return undefined;
   });
+  if (unpriced.length > 0)
+    table.notes.unshift(
+      `The list price is used for ${countOf(unpriced.length, "booking")} with no base price, starting with row ${unpriced[0]}.`,
+    );
   return importReport(table, {
     ...findings,
     errors: [...findings.errors, ...rowClashes(wanted, store.stays)],

@@ -33,6 +33,8 @@ function readText(cell: Cell): string | Unreadable {
     // The two ways in which a CSV file tells a spreadsheet that a cell is text.
     .replace(/^'(?=[-=+@\d])/, "")
     .replace(/^="(.*)"$/, "$1");
+  if (/^#(REF!|N\/A|VALUE!|NAME\?|ERROR!)$/.test(text))
+    return new Unreadable("is a formula's error. Mend it, or empty the cell.");
   if (text.includes("\ufffd"))
     return new Unreadable(
       "has a letter that was lost when the file was saved. Type it again.",

@@ -19,7 +19,7 @@ import { decimalMarkShownBy, unitsOf } from "./read-number.ts";
 export const MAX_IMPORT_ROWS = 50_000;
 // A dash, as accounting formats write zero, with or without a currency sign.
 const DASH = /^[\s\p{Sc}]*[-–—][\s\p{Sc}]*$/u;
-const TOTAL = /^\s*(grand |sub-?)?(totals?|sum):?\s*$/i;
+const TOTAL = /^(grand |sub-?)?(totals?|sum):?$/i;
 
 export interface TableRow<Values> {
   row: number;
@@ -33,7 +33,7 @@ export interface Table<Values> {
   errors: RowError[];
   questions: ImportQuestion[];
   unknownColumns: string[];
-  /** What else was left out. */
+  /** What else the person should know before saving. */
   notes: string[];
   show(values: Values): { column: string; value: string }[];
 }
@@ -83,8 +83,12 @@ export function readTable<Of extends Columns>(
     .map((cells, index) => ({ row: index + 1, cells }))
     .filter(({ row, cells }) => row > header.row && !cells.every(isBlank));
   if (filled.length > MAX_IMPORT_ROWS) throw tooManyRows();
-  const totals = new Set(filled.filter(isTotalsRow));
-  const body = filled.filter((row) => !totals.has(row));
+  const notes: string[] = [];
+  const body = filled.filter((row) => {
+    const reason = whyLeftOut(row, header);
+    if (reason) notes.push(`Row ${row.row} is left out: ${reason}.`);
+    return !reason;
+  });
   if (body.length === 0)
     return unreadTable({
       row: header.row,
@@ -106,15 +110,13 @@ export function readTable<Of extends Columns>(
     questions: [],
     unknownColumns: unknownColumns(header, body),
     notes: [
-      ...[...totals].map(
-        ({ row }) => `Row ${row} holds totals and is left out.`,
-      ),
       ...others
         .filter(({ missing }) => missing.length === 0)
         .map(
           ({ sheet }) =>
             `The sheet "${sheet.name}" was not read, only "${header.sheet.name}". Import it as a file of its own.`,
         ),
+      ...notes,
     ],
     show: (values) =>
       header.known
@@ -131,9 +133,15 @@ export function readTable<Of extends Columns>(
 /** No date or number is this long, so the patterns that read them are spared the work. */
 const isTooLong = (cell: Cell): boolean => String(cell).trim().length > 60;
 
-function isTotalsRow({ cells }: FileRow): boolean {
-  if (!cells.some((cell) => TOTAL.test(String(cell)))) return false;
-  return cells.filter((cell) => /^\D+$/.test(String(cell).trim())).length === 1;
+function whyLeftOut({ cells }: FileRow, { known }: Header): string | undefined {
+  if (known.every(({ position }) => isBlank(cells[position])))
+    return "it has values only in unknown columns";
+  const [word, ...others] = cells
+    .map((cell) => String(cell).trim())
+    .filter((text) => /^\D+$/.test(text));
+  return word && others.length === 0 && TOTAL.test(word)
+    ? "it holds totals"
+    : undefined;
 }
 
 /** What the file's cells show of a habit, unless they contradict each other. */

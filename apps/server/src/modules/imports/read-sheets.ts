@@ -30,7 +30,8 @@ export function readCsv(bytes: Uint8Array): Sheet[] {
   try {
     const text = new TextDecoder("utf-8", { fatal: true }).decode(bytes);
     rows = parse(text, {
-      delimiter: detectDelimiter(text),
+      // Excel's "sep=;" line is no row of the table.
+      delimiter: detectDelimiter(text.replace(/^sep=.*/, "")),
       record_delimiter: ["\r\n", "\n", "\r"],
       ltrim: true,
       relax_quotes: true,
@@ -92,7 +93,8 @@ async function checkUnpackedSize(bytes: Uint8Array): Promise<void> {
 
 /** What the person saw in the cell, in a spelling that has one meaning. */
 function cellOf(value: CellValue, styled: StyledCell | undefined): Cell {
-  if (value === null) return "";
+  // A formula that was never worked out must not pass for an empty cell.
+  if (value === null) return styled?.formula ? `=${styled.formula}` : "";
   if (value instanceof Date) {
     // A workbook's dates have no zone, and arrive as UTC.
     const minute = new Date(Math.round(value.getTime() / 60_000) * 60_000);
