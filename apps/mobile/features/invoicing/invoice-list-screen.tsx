@@ -76,7 +76,7 @@ export function InvoiceListScreen(): ReactElement {
       toolbar={
         <>
           <SearchBox label={t.search} value={search} onChange={type} />
-          <ChipRow>
+          <ChipRow wrap>
             {VIEWS.map((name) => {
               const count = name !== "all" && sums.data?.[name].count;
               const { chip } = t.views[name];

@@ -54,6 +54,7 @@ export function InvoiceHero({ invoice }: Props): ReactElement {
           />
           <Text variant="caption" color="onHero">
             {t.paidOf(format.money(paidAmount), format.money(owed))}
+            {invoice.creditedAmount > 0 && t.afterCredits}
             {balance > 0 && dueDate && ` · ${dueText(dueDate, format, today)}`}
           </Text>
         </>

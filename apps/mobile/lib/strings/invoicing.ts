@@ -48,7 +48,7 @@ export const bookingMoney = {
   issued: (number: string | null): string => `${number} issued`,
   owedBack: (amount: string): string => `${amount} is owed back to the client`,
   owedBackHint: (number: string): string =>
-    `More is paid on ${number} than is left after credits.`,
+    `${number} was credited after it was paid.`,
 };
 
 export const addInvoice = {
@@ -152,6 +152,7 @@ export const invoiceDetail = {
   balance: "Balance due",
   progress: "Share paid",
   paidOf: (paid: string, amount: string): string => `${paid} paid of ${amount}`,
+  afterCredits: " after credits",
   billedTo: "Billed to",
   issueDate: "Issue date",
   dueDate: "Due date",
@@ -183,7 +184,7 @@ export const invoiceList = {
       chip: "All",
       sum: "Invoiced, less credits",
       counted: (count: number): string =>
-        `${countOf(count, "document")}. Drafts and voids add nothing`,
+        `${countOf(count, "document")}; drafts and voids are not summed`,
       empty: "No invoices yet",
       emptyHint: "The first invoice is made for you when you book a yacht.",
     },
