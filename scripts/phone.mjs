@@ -17,6 +17,7 @@ function localAddress() {
 await installAndBuild();
 
 const { env } = process;
+const expoArguments = process.argv.splice(2);
 if (existsSync(".env")) process.loadEnvFile();
 env.PORT ||= "3000";
 env.HOST ||= "0.0.0.0";
@@ -27,7 +28,7 @@ console.log(
 await import("../bin/yacht-charter.js");
 
 // The app looks for its server on the machine that it was loaded from, at SERVER_PORT.
-const expo = spawnPnpm(["exec", "expo", "start", ...process.argv.slice(2)], {
+const expo = spawnPnpm(["exec", "expo", "start", ...expoArguments], {
   cwd: join(rootDir, "apps/mobile"),
   env: { SERVER_PORT: env.PORT },
   stdio: "inherit",

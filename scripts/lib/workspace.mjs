@@ -4,6 +4,17 @@ import { parseEnv } from "node:util";
 import { precompress } from "./precompress.mjs";
 import { rootDir, step } from "./run.mjs";
 
+/** npm passes a signal only to the shell between it and this process, which would die and leave a server running. */
+function endWithNpm() {
+  if (!process.env.npm_lifecycle_event) return;
+  const parent = process.ppid;
+  const watch = setInterval(() => {
+    if (process.ppid === parent) return;
+    clearInterval(watch);
+    process.kill(process.pid, "SIGTERM");
+  }, 250).unref();
+}
+
 /** pnpm keeps a copy of the lockfile that it last installed from. */
 function isInstalled() {
   const installed = join(rootDir, "node_modules/.pnpm/lock.yaml");
@@ -24,6 +35,7 @@ function appSettings() {
 
 /** Installs and builds whatever is missing or stale. It needs nothing but Node and npm. */
 export async function installAndBuild() {
+  endWithNpm();
   if (!isInstalled())
     await step("Installing dependencies", [
       "install",
