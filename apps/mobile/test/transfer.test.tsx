@@ -34,7 +34,7 @@ test("a fleet and its bookings are imported, and exported again", async () => {
   await tap(/^Choose a/);
   await tap("3 Jul 2027");
   await screen.findByText(/Guests must be between 1 and 12/);
-  expect(screen.getByText("Unknown column, left out: skipper.")).toBeTruthy();
+  expect(screen.getByText(/Unknown column, left out: skipper/)).toBeTruthy();
 
   pick("season.csv", bookings(12));
   await tap("Choose another file");

@@ -9,6 +9,8 @@ import {
   List,
   Notice,
   Pill,
+  Row,
+  RowGroup,
   Section,
   Split,
   Text,
@@ -17,8 +19,10 @@ import { importText } from "@/lib/strings/transfer";
 
 interface ImportReviewProps {
   kind: ImportKind;
+  fileName: string | undefined;
   report: ImportReport;
   onAnswer: (answers: ImportAnswers) => void;
+  onChangeFile: () => void;
 }
 
 /** Questions first, then errors, then the rows as they were read. */
@@ -56,7 +60,13 @@ export function ImportReview(props: ImportReviewProps): ReactElement {
   );
 }
 
-function Summary({ kind, report, onAnswer }: ImportReviewProps): ReactElement {
+function Summary({
+  kind,
+  fileName,
+  report,
+  onAnswer,
+  onChangeFile,
+}: ImportReviewProps): ReactElement {
   const { questions, unknownColumns, notes } = report;
   const remarks = [
     ...(unknownColumns.length > 0
@@ -66,6 +76,19 @@ function Summary({ kind, report, onAnswer }: ImportReviewProps): ReactElement {
   ];
   return (
     <>
+      <RowGroup>
+        <Row
+          icon="document-text-outline"
+          title={fileName}
+          subtitle={importText.rows(report.rowCount)}
+          trailing={
+            <Text variant="small" strong color="accent">
+              {importText.change}
+            </Text>
+          }
+          onPress={onChangeFile}
+        />
+      </RowGroup>
       {questions.map(({ option, row, text, choices }) => (
         <Card key={option}>
           <Text strong>{importText.question(row, text)}</Text>
@@ -97,7 +120,7 @@ function Summary({ kind, report, onAnswer }: ImportReviewProps): ReactElement {
 function Verdict({
   kind,
   report: { created, skipped, errors, errorCount },
-}: Omit<ImportReviewProps, "onAnswer">): ReactElement {
+}: Pick<ImportReviewProps, "kind" | "report">): ReactElement {
   if (errorCount === 0)
     return (
       <Notice

@@ -1,13 +1,7 @@
 import type { ImportKind } from "@yacht-charter/rules";
 import { router, useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
-import {
-  Button,
-  EmptyState,
-  IconButton,
-  SaveButton,
-  Screen,
-} from "@/components/ui";
+import { Button, EmptyState, SaveButton, Screen } from "@/components/ui";
 import { common } from "@/lib/strings/common";
 import { importText } from "@/lib/strings/transfer";
 import { ImportIntro } from "./import-intro";
@@ -29,7 +23,7 @@ interface ImportStepsProps {
 }
 
 function ImportSteps({ kind, onKind }: ImportStepsProps): ReactElement {
-  const { stage, report, fileName, error, choose, check, save } =
+  const { stage, report, fileName, error, choose, check, save, startOver } =
     useImport(kind);
   const header = { title: importText.title, subtitle: fileName };
 
@@ -110,18 +104,11 @@ function ImportSteps({ kind, onKind }: ImportStepsProps): ReactElement {
 
   return (
     <Screen
-      {...header}
+      title={importText.title}
+      subtitle={importText.kinds[kind]}
+      back={startOver}
       scroll={false}
       error={error}
-      actions={
-        created > 0 && (
-          <IconButton
-            icon="folder-open-outline"
-            label={importText.chooseAnother}
-            onPress={choose}
-          />
-        )
-      }
       footer={
         created > 0 ? (
           <SaveButton label={importText.save(created, kind)} onPress={save} />
@@ -130,7 +117,13 @@ function ImportSteps({ kind, onKind }: ImportStepsProps): ReactElement {
         )
       }
     >
-      <ImportReview kind={kind} report={report} onAnswer={check} />
+      <ImportReview
+        kind={kind}
+        fileName={fileName}
+        report={report}
+        onAnswer={check}
+        onChangeFile={choose}
+      />
     </Screen>
   );
 }

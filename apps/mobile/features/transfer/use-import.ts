@@ -20,6 +20,7 @@ export interface Import {
   /** Checks the same file again, with any further answers. */
   check: (answers?: ImportAnswers) => void;
   save: () => void;
+  startOver: () => void;
 }
 
 /** One file's way from the picker, through its preview, to being saved. */
@@ -70,6 +71,11 @@ export function useImport(kind: ImportKind): Import {
     save: () =>
       chosen &&
       saving.mutate({ file: uploadOf(chosen.file), query: chosen.answers }),
+    startOver() {
+      setChosen(undefined);
+      preview.reset();
+      saving.reset();
+    },
   };
 }
 

@@ -21,6 +21,8 @@ export const importText = {
   templateHint: "An empty sheet with every column",
   chooseFile: "Choose a .xlsx or .csv file",
   chooseAnother: "Choose another file",
+  change: "Change",
+  rows: (count: number): string => countOf(count, "row"),
   tooLarge: "A file can have 10 MB at most. Split it, and import each part.",
   checking: "Checking the file",
   checkingHint: "Nothing is saved yet.",
