@@ -1,6 +1,5 @@
 import type { BookingDetail } from "@yacht-charter/protocol";
 import { countOf, formatDate, nightsOf } from "@yacht-charter/rules";
-import { openURL } from "expo-linking";
 import type { ReactElement } from "react";
 import {
   Card,
@@ -10,10 +9,10 @@ import {
   RowGroup,
   Section,
   Text,
-  toast,
 } from "@/components/ui";
 import { bookingDetail as text } from "@/lib/strings/booking-detail";
 import { useFormat } from "@/lib/use-format";
+import { dial, writeTo } from "./contact";
 import { PriceLines } from "./price-lines";
 
 interface Props {
@@ -71,14 +70,6 @@ export function CharterCard({ booking }: Props): ReactElement {
   );
 }
 
-/** The 0 in `+44 (0)20` is for calls at home only. */
-const phoneUrl = (phone: string): string =>
-  `tel:${phone.replace(/^(\+\d+\s*)\(0\)/, "$1").replace(/[^\d+]/g, "")}`;
-
-function open(url: string): void {
-  openURL(url).catch(() => toast(text.cannotOpen, { failed: true }));
-}
-
 export function ClientSection({ booking }: Props): ReactElement {
   const { clientName, clientEmail, clientPhone, nationality } = booking;
   const billTo = [
@@ -98,7 +89,7 @@ export function ClientSection({ booking }: Props): ReactElement {
             color="accent"
             title={clientPhone}
             aria-label={text.call(clientPhone)}
-            onPress={() => open(phoneUrl(clientPhone))}
+            onPress={() => dial(clientPhone)}
           />
         )}
         {clientEmail !== "" && (
@@ -107,7 +98,7 @@ export function ClientSection({ booking }: Props): ReactElement {
             color="accent"
             title={clientEmail}
             aria-label={text.mail(clientEmail)}
-            onPress={() => open(`mailto:${clientEmail}`)}
+            onPress={() => writeTo(clientEmail)}
           />
         )}
         {billTo !== "" && (

@@ -1,8 +1,4 @@
-import {
-  charterHints,
-  type CharterHint,
-  type Yacht,
-} from "@yacht-charter/rules";
+import { charterHints, type CharterHint } from "@yacht-charter/rules";
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { Notice } from "@/components/ui";
@@ -13,19 +9,21 @@ import type { StepProps } from "./step-props";
 
 const text = bookingForm.hints;
 
+/** The hints of these kinds, so that each stands by the field that it is about. */
 export function CharterHints({
   form,
-  charter: { dates, stays },
-  yacht,
-}: StepProps & { yacht: Yacht }): ReactElement | null {
+  charter: { yacht, dates, stays },
+  kinds,
+}: StepProps & { kinds: CharterHint["kind"][] }): ReactElement | null {
   const format = useFormat();
   const today = useToday();
   const [embarkPort, guests, skipper] = useWatch({
     control: form.control,
     name: ["embarkPort", "guests", "skipper"],
   });
+  if (!yacht) return null;
 
-  function wordsFor(hint: CharterHint): string {
+  const wordsFor = (hint: CharterHint): string => {
     switch (hint.kind) {
       case "start_passed":
         return text.startPassed;
@@ -36,10 +34,12 @@ export function CharterHints({
       case "no_skipper_berth":
         return text.noSkipperBerth;
     }
-  }
+  };
 
   const charter = { ...dates, embarkPort, guests, skipper };
-  const hints = charterHints(charter, yacht, stays, today);
+  const hints = charterHints(charter, yacht, stays, today).filter(({ kind }) =>
+    kinds.includes(kind),
+  );
   return hints.length === 0 ? null : (
     <Notice tone="warning" message={hints.map(wordsFor).join("\n")} />
   );

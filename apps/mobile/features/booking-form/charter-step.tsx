@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useFormState, useWatch } from "react-hook-form";
 import {
+  Notice,
   Split,
   StepperField,
   SwitchField,
@@ -69,19 +70,10 @@ export function CharterStep(props: StepProps): ReactElement {
   return (
     <>
       <YachtAndDates {...props} />
-      {!clash && <ListPriceOffer {...props} onlyAfterMove />}
-      <Split>
-        <TextField {...port} name="embarkPort" label={text.embarkPort} />
-        <TextField {...port} name="disembarkPort" label={text.disembarkPort} />
-      </Split>
-      <Split>
-        <TimeField control={control} name="checkInTime" label={text.checkIn} />
-        <TimeField
-          control={control}
-          name="checkOutTime"
-          label={text.checkOut}
-        />
-      </Split>
+      {!clash && (
+        <CharterHints {...props} kinds={["start_passed", "off_changeover"]} />
+      )}
+      <ListPriceOffer {...props} onlyAfterMove />
       <Split>
         <StepperField
           control={control}
@@ -90,16 +82,30 @@ export function CharterStep(props: StepProps): ReactElement {
           min={1}
           max={yacht?.berths}
           suffix={yacht && text.ofBerths(yacht.berths)}
-          hint={
-            yacht && guests > yacht.berths
-              ? text.tooManyGuests(yacht.name, yacht.berths)
-              : undefined
-          }
         />
         <SwitchField control={control} name="skipper" label={text.skipper} />
       </Split>
+      {yacht && guests > yacht.berths && (
+        <Notice
+          tone="danger"
+          message={text.tooManyGuests(yacht.name, yacht.berths)}
+        />
+      )}
+      <CharterHints {...props} kinds={["no_skipper_berth"]} />
       <SkipperOffer {...props} />
-      {yacht && <CharterHints {...props} yacht={yacht} />}
+      <Split>
+        <TextField {...port} name="embarkPort" label={text.embarkPort} />
+        <TextField {...port} name="disembarkPort" label={text.disembarkPort} />
+      </Split>
+      <CharterHints {...props} kinds={["other_port"]} />
+      <Split>
+        <TimeField control={control} name="checkInTime" label={text.checkIn} />
+        <TimeField
+          control={control}
+          name="checkOutTime"
+          label={text.checkOut}
+        />
+      </Split>
     </>
   );
 }

@@ -7,13 +7,8 @@ import { useApiMutation } from "@/lib/api";
 import { useMembership } from "@/lib/session";
 import { bookingForm as text } from "@/lib/strings/booking-form";
 import { BookingForm } from "./booking-form";
-import {
-  changedTerms,
-  fill,
-  keptChanges,
-  valuesOf,
-  type CheckedValues,
-} from "./form-values";
+import { changedTerms, keptChanges } from "./edit-changes";
+import { fill, valuesOf, type CheckedValues } from "./form-values";
 import { StaleNotice } from "./stale-notice";
 import { useBookingForm } from "./use-booking-form";
 import { useFormSources, type FormSources } from "./use-form-sources";

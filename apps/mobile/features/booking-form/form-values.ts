@@ -6,7 +6,6 @@ import {
 import {
   bookingTermsSchema,
   bookingTotal,
-  extraSchema,
   type Booking,
   type BookingTerms,
   type Money,
@@ -118,42 +117,4 @@ export function valuesOf(booking: BookingDetail): BookingValues {
     priceFixed: true,
     guestsFixed: true,
   };
-}
-
-const termNames = bookingTermsSchema.keyof().options;
-const extraKeys = extraSchema.keyof().options;
-
-/** The terms that differ from the booking as it was read. */
-export function changedTerms(
-  booking: BookingDetail,
-  values: Partial<BookingTerms>,
-): Partial<BookingTerms> {
-  const read = valuesOf(booking);
-  // An extra's keys come in any order.
-  const written = (value: unknown): string =>
-    JSON.stringify(value, Array.isArray(value) ? extraKeys : null);
-  const changed = termNames.filter(
-    (name) => name in values && written(values[name]) !== written(read[name]),
-  );
-  // Without its rate, a new agent would get their default one.
-  if (changed.includes("agentLinkId")) changed.push("commissionPct");
-  return Object.fromEntries(changed.map((name) => [name, values[name]]));
-}
-
-/** What was changed in the form, as far as the booking's newer version can still take it. */
-export function keptChanges(
-  read: BookingDetail,
-  latest: BookingDetail,
-  values: BookingValues,
-): Partial<BookingValues> {
-  const changes = changedTerms(read, values);
-  if (latest.status === "cancelled")
-    return Object.fromEntries(
-      Object.entries(changes).filter(([name]) =>
-        (fieldsOfStep.client as readonly string[]).includes(name),
-      ),
-    );
-  return latest.status === "option"
-    ? { ...changes, status: values.status }
-    : changes;
 }

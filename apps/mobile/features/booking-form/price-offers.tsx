@@ -10,7 +10,7 @@ import type { StepProps } from "./step-props";
 /** A typed price is never replaced. The list price is offered beside it. */
 export function ListPriceOffer({
   form,
-  charter: { yacht, dates },
+  charter: { yacht, dates, clash },
   onlyAfterMove,
 }: StepProps & {
   /** Keeps quiet while the list price is the one that this step opened with. */
@@ -20,7 +20,7 @@ export function ListPriceOffer({
   const basePrice = useWatch({ control: form.control, name: "basePrice" });
   const list = yacht && listPrice(yacht, dates);
   const [listAtFirst] = useState(list);
-  if (list === undefined || list === basePrice) return null;
+  if (list === undefined || list === basePrice || clash) return null;
   if (onlyAfterMove && list === listAtFirst) return null;
   return (
     <Notice

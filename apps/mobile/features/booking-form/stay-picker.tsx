@@ -1,6 +1,7 @@
 import {
   formatDate,
   nightsOf,
+  yearOf,
   type DateRange,
   type PlainDate,
   type Yacht,
@@ -8,7 +9,7 @@ import {
 import { useState, type ReactElement } from "react";
 import { Chip, ChipRow, Column, PressField, Split } from "@/components/ui";
 import { stayPicker as text } from "@/lib/strings/stay-picker";
-import { useFormat } from "@/lib/use-format";
+import { useToday } from "@/lib/use-today";
 import { StaySheet, type StayEnd } from "./stay-sheet";
 import { SHORTCUT_WEEKS, WeekChips } from "./week-chips";
 
@@ -31,10 +32,13 @@ export function StayPicker({
   labels = text.ends,
   ...stay
 }: StayPickerProps): ReactElement {
-  const format = useFormat();
+  const thisYear = yearOf(useToday());
   const [picking, setPicking] = useState<StayEnd>();
   const { value, onChange } = stay;
   const wholeWeeks = SHORTCUT_WEEKS.includes(nightsOf(value) / 7);
+  // A whole year does not fit half the width of a small phone.
+  const written = (date: PlainDate): string =>
+    formatDate(date, yearOf(date) === thisYear ? "EEE d MMM" : "EEE d MMM ’yy");
   return (
     <Column gap="xs">
       <Split>
@@ -43,7 +47,7 @@ export function StayPicker({
             key={end}
             label={labels[end]}
             icon="calendar-outline"
-            value={`${formatDate(value[end], "EEE")} ${format.date(value[end])}`}
+            value={written(value[end])}
             error={errors?.[end]}
             onPress={() => setPicking(end)}
           />

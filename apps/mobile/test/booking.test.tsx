@@ -1,0 +1,153 @@
+import { expect, jest, test } from "@jest/globals";
+import { Linking } from "react-native";
+import {
+  fill,
+  launchApp,
+  pass,
+  screen,
+  setAirplaneMode,
+  StandIn,
+  tap,
+} from "./support";
+
+const WEEK = { startDate: "2099-07-11", endDate: "2099-07-18" };
+const OFFLINE = "You are offline; changes cannot be saved.";
+
+async function fleet() {
+  const standIn = new StandIn();
+  const owner = await standIn.operator();
+  const { api } = owner;
+  const addYacht = (name, weeklyPrice) =>
+    api.call("createYacht", {
+      body: {
+        name,
+        weeklyPrice,
+        type: "catamaran",
+        base: "Split",
+        berths: 10,
+        cabins: 4,
+      },
+    });
+  const aurora = await addYacht("Aurora", 5600);
+  await addYacht("Helios", 5400);
+  return {
+    standIn,
+    api,
+    open: (path) => launchApp(standIn, { as: owner, path }),
+    newBooking: `/bookings/new?yachtId=${aurora.id}&startDate=${WEEK.startDate}`,
+    book: (changes) =>
+      api.call("createBooking", {
+        body: {
+          ...WEEK,
+          yachtId: aurora.id,
+          clientName: "Novak",
+          guests: 6,
+          ...changes,
+        },
+      }),
+    bookings: async () => (await api.call("listBookings", {})).items,
+  };
+}
+
+test("a week that is taken while the form is open leads to another yacht, and the typed price stays", async () => {
+  const { open, newBooking, book, bookings } = await fleet();
+  await open(newBooking);
+  await screen.findByLabelText("Total · 7 nights: €5,600.00");
+  await tap("Next");
+  await fill("Client name", "Rossi");
+  await tap("Next");
+  await tap("Confirmed");
+  await fill("Base price", "2.000,10");
+  await fill("Discount", "5");
+  expect(
+    screen.getByLabelText("Total · 7 nights: €1,900.10"),
+  ).toBeOnTheScreen();
+  expect(screen.getByText(/deposit invoice for €950\.05/)).toBeOnTheScreen();
+
+  await book({});
+  await tap("Save");
+  await screen.findByText(/Clashes with Novak \(B-0001\), option/);
+  await tap(/Helios, same dates/);
+  await screen.findByText(/The list price for this stay is €5,400/);
+  await tap("Price", "tab");
+  await tap("Save");
+
+  await screen.findByText("Booked and confirmed");
+  expect(await bookings()).toContainEqual(
+    expect.objectContaining({
+      ...WEEK,
+      yachtName: "Helios",
+      clientName: "Rossi",
+      total: 1900.1,
+    }),
+  );
+});
+
+test("nothing is saved offline, and a retry after a lost reply books once", async () => {
+  const { standIn, open, newBooking, bookings } = await fleet();
+  await open(`${newBooking}&step=client`);
+  await fill("Client name", "Rossi");
+
+  await setAirplaneMode(standIn, true);
+  expect(screen.getByRole("button", { name: "Hold option" })).toBeDisabled();
+  for (const step of ["Charter", "Client", "Price"]) {
+    await tap(step, "tab");
+    expect(screen.getByText(OFFLINE)).toBeOnTheScreen();
+  }
+  expect(screen.getByRole("button", { name: "Save" })).toBeDisabled();
+  await setAirplaneMode(standIn, false);
+  await pass(5000);
+
+  standIn.loseNextReply();
+  await tap("Save");
+  await screen.findByText(/It is safe to try again/);
+  await pass(5000);
+  expect(screen.queryByText(/Clashes with/)).toBeNull();
+
+  await fill("Discount", "10");
+  await tap("Save");
+  await screen.findByText(/already saved as B-0001/);
+  await fill("Discount", "");
+  await tap("Save");
+  await screen.findByText("Total, if confirmed");
+  expect(await bookings()).toMatchObject([
+    { clientName: "Rossi", total: 5600 },
+  ]);
+});
+
+test("an edit made on top of a colleague's keeps both, and confirms the option", async () => {
+  const { api, open, book } = await fleet();
+  const tax = {
+    label: "Tourist tax",
+    amount: 42,
+    unit: "person_night",
+    unitPrice: 1,
+  };
+  const { id, version } = await book({
+    extras: [tax],
+    clientPhone: "+44 (0)20 7946 0000",
+  });
+  await open(`/bookings/${id}`);
+  const openURL = jest.spyOn(Linking, "openURL").mockResolvedValue(true);
+  await tap(/^Call/);
+  expect(openURL).toHaveBeenCalledWith("tel:+442079460000");
+
+  await tap("More actions");
+  await tap(/Edit or move/);
+  await tap("More guests");
+  await tap("Price", "tab");
+  await tap("Confirmed");
+  await api.call("editBooking", {
+    params: { id },
+    body: { version, extras: [tax, { label: "Outboard", amount: 120 }] },
+  });
+  await tap("Keep my changes");
+  await tap("Save");
+
+  await screen.findByText("Option confirmed");
+  expect(await api.call("getBooking", { params: { id } })).toMatchObject({
+    status: "confirmed",
+    guests: 7,
+    total: 5769,
+  });
+});
