@@ -1,3 +1,4 @@
+import { execFileSync } from "node:child_process";
 import { listen } from "@yacht-charter/test-kit/live";
 import { expect, test } from "vitest";
 import { checkAfterwards, FAULTS, faultsIn } from "./support/checker.ts";
@@ -121,4 +122,21 @@ test("a server that is asked to stop under load answers all that it began", asyn
   await crowd.stop();
   await checkAfterwards(site, crowd);
   expect(crowd.tally.unavailable).toBe(0);
+});
+
+test("embedded: a disk that takes no more stops the server, and nothing acknowledged is lost", async (context) => {
+  context.skip(process.platform !== "linux", "prlimit is Linux's");
+  const site = await startSite(context, "embedded");
+  const { crowd } = await Crowd.gather(site);
+  void crowd.run(8);
+  await crowd.savesMore(30);
+
+  execFileSync("prlimit", ["--fsize=1000", `--pid=${site.servers[0].pid}`]);
+  await expect.poll(site.output).toMatch(/The embedded database stopped/);
+  await site.servers[0].kill();
+
+  await site.start(0);
+  await crowd.savesMore(10);
+  await crowd.stop();
+  await checkAfterwards(site, crowd);
 });
