@@ -149,7 +149,7 @@ test("whatever is left out of a table is reported", () => {
     rows: [{ row: 3 }],
     errors: [],
     unknownColumns: ["column F"],
-    notes: [expect.stringMatching(/^Row 4/), expect.stringMatching(/"July"/)],
+    notes: [expect.stringMatching(/"July"/), expect.stringMatching(/^Row 4/)],
   });
   expect(read([[...HEADER, "Paid", "paid amount"], STAY]).errors).toEqual([
     { row: 1, message: expect.stringContaining("both mean paid") },
