@@ -1,9 +1,4 @@
-import {
-  hasPdf,
-  isBookingDetail,
-  type BookingDetail,
-  type InvoiceView,
-} from "@yacht-charter/protocol";
+import { hasPdf, isBookingDetail } from "@yacht-charter/protocol";
 import { creditableAmount, voidObstacle } from "@yacht-charter/rules";
 import { router, useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
@@ -13,11 +8,8 @@ import {
   Notice,
   Pill,
   QueryFallback,
-  Row,
-  RowGroup,
   SaveButton,
   Screen,
-  Section,
   Split,
 } from "@/components/ui";
 import { useApiQuery } from "@/lib/api";
@@ -31,13 +23,13 @@ import {
 import { useFormat } from "@/lib/use-format";
 import { CreditSheet } from "./credit-sheet";
 import { EmailSheet } from "./email-sheet";
-import { InvoiceRows } from "./invoice-rows";
 import { invoiceLook, invoiceName } from "./invoice-standing";
 import {
   InvoiceHero,
   InvoiceLines,
   InvoiceParticulars,
 } from "./invoice-summary";
+import { InvoiceTrail, type InvoiceInBooking } from "./invoice-trail";
 import { PaymentsSection } from "./payments-section";
 import { ReasonSheet } from "./reason-sheet";
 import { RecordPaymentSheet } from "./record-payment-sheet";
@@ -82,18 +74,13 @@ export function InvoiceDetailScreen(): ReactElement {
   );
 }
 
-interface Props {
-  booking: BookingDetail;
-  invoice: InvoiceView;
-}
-
 type Task = "pay" | "email" | "remind" | "void" | "credit";
 
 function InvoiceDetail({
   booking,
   invoice,
   updatedAt,
-}: Props & { updatedAt: number }): ReactElement {
+}: InvoiceInBooking & { updatedAt: number }): ReactElement {
   const format = useFormat();
   const sharing = useShareInvoice();
   const [task, setTask] = useState<Task>();
@@ -156,7 +143,7 @@ function InvoiceDetail({
           ({ invoiceId }) => invoiceId === invoice.id,
         )}
       />
-      <Trail booking={booking} invoice={invoice} />
+      <InvoiceTrail booking={booking} invoice={invoice} />
       {hint && (
         <Notice
           message={hint}
@@ -201,55 +188,5 @@ function InvoiceDetail({
         />
       )}
     </Screen>
-  );
-}
-
-/** What an invoice is tied to: credits, emails and its booking. */
-function Trail({ booking, invoice }: Props): ReactElement {
-  const format = useFormat();
-  const tied = booking.invoices.filter(
-    ({ id, creditsInvoiceId }) =>
-      creditsInvoiceId === invoice.id || id === invoice.creditsInvoiceId,
-  );
-  const emails = booking.history.filter(
-    ({ invoiceId, type }) =>
-      invoiceId === invoice.id &&
-      (type === "invoice_emailed" || type === "reminder_emailed"),
-  );
-  return (
-    <>
-      {tied.length > 0 && (
-        <Section
-          title={invoice.creditsInvoiceId ? t.creditedInvoice : t.creditNotes}
-        >
-          <InvoiceRows invoices={tied} payments={booking.payments} />
-        </Section>
-      )}
-      {emails.length > 0 && (
-        <Section title={sending.emails}>
-          <RowGroup>
-            {emails.map(({ id, type, note, at }) => (
-              <Row
-                key={id}
-                title={
-                  type === "reminder_emailed"
-                    ? sending.reminded
-                    : sending.emailed
-                }
-                subtitle={`${note} · ${format.instant(at)}`}
-              />
-            ))}
-          </RowGroup>
-        </Section>
-      )}
-      <RowGroup>
-        <Row
-          icon="boat-outline"
-          title={t.booking(booking.reference)}
-          subtitle={`${booking.yachtName} · ${format.range(booking)}`}
-          onPress={() => router.navigate(`/bookings/${booking.id}`)}
-        />
-      </RowGroup>
-    </>
   );
 }

@@ -184,3 +184,17 @@ test("a script that the font lacks is spelt in Latin letters, and the page says 
   expect(printed).toContain("«LiMing» (Ирина) <b>\\)");
   expect(printed).toContain("is spelt in Latin letters");
 });
+
+test("the longest unbroken texts that the API takes still print", async () => {
+  const { book, yacht, text } = await office();
+  const { invoices } = await book(yacht, {
+    clientName: "⛵".repeat(200),
+    billToAddress: "庄".repeat(500),
+    extras: Array.from({ length: 20 }, (_, index) => ({
+      label: String(index).padEnd(200, "W"),
+      amount: 1,
+      taxRatePct: index,
+    })),
+  });
+  expect(await text(invoices[0])).toMatch(/«Zhuang.*….*total €9,020.00/s);
+});

@@ -4,7 +4,7 @@ import { workerFile } from "../../paths.ts";
 import { logger } from "../logger.ts";
 import type { PdfDocument } from "./document.ts";
 
-const IDLE_MS = 5 * 60_000;
+const IDLE_MS = 60_000;
 
 /**
  * Draws PDFs in a thread, so that other requests never wait for one. The thread
@@ -17,7 +17,11 @@ export class PdfPrinter implements OnApplicationShutdown {
     minThreads: 0,
     maxThreads: 1,
     idleTimeout: IDLE_MS,
-    resourceLimits: { maxYoungGenerationSizeMb: 8 },
+    // V8 lets garbage pile up in proportion to these.
+    resourceLimits: {
+      maxYoungGenerationSizeMb: 4,
+      maxOldGenerationSizeMb: 256,
+    },
   }).on("error", (error) => logger.error(error, "The PDF thread failed"));
 
   async print(document: PdfDocument): Promise<Buffer> {
