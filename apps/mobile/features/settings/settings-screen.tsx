@@ -24,7 +24,8 @@ export function SettingsScreen(): ReactElement {
   return (
     <Screen title={text.title} subtitle={useSession().me?.email} back={false}>
       <CompanyCard />
-      {role !== "agent" && <OperatorSections owner={role === "owner"} />}
+      {role !== "agent" && <CompanySection owner={role === "owner"} />}
+      <DataSection operator={role !== "agent"} />
       <Section title={text.account}>
         <RowGroup>
           <Row
@@ -70,62 +71,75 @@ export function SettingsScreen(): ReactElement {
   );
 }
 
-function OperatorSections({ owner }: { owner: boolean }): ReactElement {
+function CompanySection({ owner }: { owner: boolean }): ReactElement {
   const company = useCompany().data;
   const today = useToday();
   return (
-    <>
-      <Section title={text.company}>
-        <RowGroup>
+    <Section title={text.company}>
+      <RowGroup>
+        <Row
+          icon="business-outline"
+          title={text.details}
+          subtitle={text.detailsHint}
+          onPress={() => router.push("/settings/company")}
+        />
+        <Row
+          icon="time-outline"
+          title={text.charter}
+          subtitle={text.charterHint}
+          onPress={() => router.push("/settings/charter")}
+        />
+        <Row
+          icon="receipt-outline"
+          title={text.numbering}
+          subtitle={
+            company &&
+            text.numberingHint(
+              takeInvoiceNumber(company, company, today).number,
+            )
+          }
+          onPress={() => router.push("/settings/numbering")}
+        />
+        {owner && (
           <Row
-            icon="business-outline"
-            title={text.details}
-            subtitle={text.detailsHint}
-            onPress={() => router.push("/settings/company")}
+            icon="people-outline"
+            title={text.members}
+            subtitle={text.membersHint}
+            onPress={() => router.push("/settings/members")}
           />
-          <Row
-            icon="time-outline"
-            title={text.charter}
-            subtitle={text.charterHint}
-            onPress={() => router.push("/settings/charter")}
-          />
-          <Row
-            icon="receipt-outline"
-            title={text.numbering}
-            subtitle={
-              company &&
-              text.numberingHint(
-                takeInvoiceNumber(company, company, today).number,
-              )
-            }
-            onPress={() => router.push("/settings/numbering")}
-          />
-          {owner && (
-            <Row
-              icon="people-outline"
-              title={text.members}
-              subtitle={text.membersHint}
-              onPress={() => router.push("/settings/members")}
-            />
-          )}
-        </RowGroup>
-      </Section>
-      <Section title={text.data}>
-        <RowGroup>
+        )}
+      </RowGroup>
+    </Section>
+  );
+}
+
+function DataSection({ operator }: { operator: boolean }): ReactElement {
+  return (
+    <Section title={text.data}>
+      <RowGroup>
+        {operator && (
           <Row
             icon="cloud-upload-outline"
             title={text.import}
             subtitle={text.importHint}
             onPress={() => router.push("/settings/import")}
           />
+        )}
+        {operator && (
           <Row
             icon="download-outline"
             title={text.export}
             subtitle={text.exportHint}
             onPress={() => router.push("/settings/export")}
           />
-        </RowGroup>
-      </Section>
-    </>
+        )}
+        <Row
+          icon="calendar-outline"
+          title={text.feeds}
+          subtitle={text.feedsHint}
+          onPress={() => router.push("/settings/feeds")}
+        />
+      </RowGroup>
+    </Section>
   );
 }

@@ -23,6 +23,8 @@ export const settingsText = {
   importHint: "Yachts and bookings from a spreadsheet",
   export: "Export",
   exportHint: "Bookings, invoices and payments",
+  feeds: "Calendar feeds",
+  feedsHint: "A yacht's dates in another calendar",
   account: "Account",
   createAnother: "Create another company",
   createOwn: "Create your own company",
