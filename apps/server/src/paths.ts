@@ -8,11 +8,6 @@ export const distDir = join(serverDir, "dist");
 export const migrationsDir = join(serverDir, "../../infra/migrations");
 export const webAppDir = join(serverDir, "../mobile/dist");
 
-/** A file in apps/server/assets. */
-export function assetPath(name: string): string {
-  return join(serverDir, "assets", name);
-}
-
 /** The bundle of `<name>.worker.ts`. A thread cannot run TypeScript, so tests use the bundle too. */
 export function workerFile(name: string): string {
   return join(distDir, `${name}.worker.js`);
