@@ -51,7 +51,7 @@ test("a statement gives base, rate and amount for each booking, and adds up to t
     "Total 3 bookings €12,950.10 €1,394.71",
     "Payout, SEPA 42 €700.00",
     "Reversal -€7,000.00",
-    "Owed before 1 Mar 2027 €500.00",
+    "Brought forward €500.00",
     "Paid out -€700.00",
     "Owed to agent €1,194.71",
   ])

@@ -1,5 +1,5 @@
 import { Controller, Res, StreamableFile } from "@nestjs/common";
-import type { RouteReply } from "@yacht-charter/protocol";
+import { routes, type RouteReply } from "@yacht-charter/protocol";
 import type { Response } from "express";
 import { csvFile } from "../../common/csv/csv-file.ts";
 import { Call, type CallTo } from "../../common/http/call.decorator.ts";
@@ -51,15 +51,16 @@ export class PerformanceController {
   @Route("getStatementPdf")
   async pdf(
     @Call() { caller, params, query }: CallTo<"getStatementPdf">,
-    @Res({ passthrough: true }) response: Response,
   ): Promise<StreamableFile> {
     const { name, content } = await this.statements.pdf(
       caller,
       params.id,
       query,
     );
-    response.attachment(`${name}.pdf`);
-    return new StreamableFile(content);
+    return new StreamableFile(content, {
+      type: routes.getStatementPdf.download,
+      disposition: `attachment; filename="${name}.pdf"`,
+    });
   }
 
   @Route("getStatementCsv")

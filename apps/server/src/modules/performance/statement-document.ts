@@ -3,6 +3,7 @@ import {
   commissionBaseNames,
   countOf,
   describePeriod,
+  earlier,
   formatDate,
   formatMoney,
   formatRange,
@@ -42,8 +43,8 @@ export function statementDocument(subject: StatementSubject): PdfDocument {
     subtitle: describePeriod(period),
     issuer: company.name,
     particulars: [
-      `As of ${formatDate(today)}`,
-      `Amounts in ${company.currency}`,
+      `Made ${formatDate(today)}`,
+      `Balance on ${formatDate(earlier(period.to ?? today, today))}`,
     ],
     blocks: [
       parties(subject),
@@ -83,12 +84,12 @@ function bookings(statement: CommissionStatement, money: MoneyFormat): Block {
     type: "table",
     title: "Confirmed bookings",
     columns: [
-      { label: "Booking", width: 72 },
+      { label: "Booking", width: 68 },
       { label: "Client and charter" },
-      { label: "Total", width: 78, align: "right" },
-      { label: "Base", width: 108, align: "right" },
-      { label: "Rate", width: 44, align: "right" },
-      { label: "Commission", width: 78, align: "right" },
+      { label: "Total", width: 72, align: "right" },
+      { label: "Base", width: 106, align: "right" },
+      { label: "Rate", width: 42, align: "right" },
+      { label: "Commission", width: 72, align: "right" },
     ],
     rows: statement.bookings.map((booking) => [
       `${booking.reference}\n${formatDate(booking.confirmedOn)}`,
@@ -114,7 +115,7 @@ function payouts(statement: CommissionStatement, money: MoneyFormat): Table {
     type: "table",
     title: "Payouts",
     columns: [
-      { label: "Date", width: 72 },
+      { label: "Date", width: 68 },
       { label: "Description" },
       { label: "Amount", width: 100, align: "right" },
     ],
@@ -128,20 +129,18 @@ function payouts(statement: CommissionStatement, money: MoneyFormat): Table {
 }
 
 function balance(
-  { statement, period, today }: StatementSubject,
+  { statement, period }: StatementSubject,
   money: MoneyFormat,
 ): Pair[] {
   const { owedBefore, commission, paidOut, owedAfter } = statement;
   const owed = owedAfter < 0 ? "Agent owes" : "Owed to agent";
-  const asOf =
-    period.to && period.to < today ? `, ${formatDate(period.to)}` : "";
   const broughtForward: Pair[] = period.from
-    ? [[`Owed before ${formatDate(period.from)}`, money(owedBefore)]]
+    ? [["Brought forward", money(owedBefore)]]
     : [];
   return [
     ...broughtForward,
     ["Commission", money(commission)],
     ["Paid out", money(negate(paidOut))],
-    [owed + asOf, money(Math.abs(owedAfter))],
+    [owed, money(Math.abs(owedAfter))],
   ];
 }
