@@ -30,10 +30,6 @@ export function AgentRow({
   const styles = useStyles();
   const { price } = useFormat();
   const { id, rank, commissionOwed } = agent;
-  const name = agentNameOf(agent);
-  const status = agentStatusLooks[agent.status];
-  const value = price(agent.bookedValue);
-  const sales = text.sales(agent.bookingsCount, agent.sharePct);
   const [owed, owedColor] =
     commissionOwed > 0
       ? ([text.owed(price(commissionOwed)), "warning"] as const)
@@ -42,22 +38,12 @@ export function AgentRow({
         : ([text.nothingOwed, "muted"] as const);
   return (
     <Tappable
-      aria-label={[
-        name,
-        status.label,
-        rank && text.rank(rank),
-        value,
-        sales,
-        owed,
-      ]
-        .filter(Boolean)
-        .join(", ")}
       onPress={() =>
         router.push({ pathname: "/agents/[id]", params: { id, ...period } })
       }
       style={styles.row}
     >
-      <View style={styles.rank}>
+      <View aria-hidden={rank === null} style={styles.rank}>
         <Text variant="caption" strong tabular>
           {rank ?? "–"}
         </Text>
@@ -65,13 +51,13 @@ export function AgentRow({
       <Column gap="xs" style={styles.fill}>
         <Inline>
           <Text strong numberOfLines={2} style={styles.fill}>
-            {name}
+            {agentNameOf(agent)}
           </Text>
-          <Text tabular>{value}</Text>
+          <Text tabular>{price(agent.bookedValue)}</Text>
         </Inline>
         <Inline spread wrap gap="xs">
           <Inline wrap>
-            <Pill {...status} />
+            <Pill {...agentStatusLooks[agent.status]} />
             {agent.bookingsCount > 0 && (
               <Text variant="caption">
                 {text.sales(agent.bookingsCount, null)}
@@ -89,7 +75,8 @@ export function AgentRow({
 
 const useStyles = themedStyles((colors) => ({
   row: { flexDirection: "row", gap: space.sm, paddingVertical: space.md },
-  fill: { flex: 1 },
+  // Without it a browser lets a long address push the amount out of the row.
+  fill: { flex: 1, minWidth: 0 },
   owed: { marginLeft: "auto" },
   rank: {
     minWidth: 24,

@@ -1,7 +1,7 @@
 import type { AgentPerformance } from "@yacht-charter/protocol";
 import { space, TOUCH_TARGET } from "@yacht-charter/theme";
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import {
   Card,
   Column,
@@ -15,6 +15,18 @@ import {
 } from "@/components/ui";
 import { performanceText } from "@/lib/strings/performance";
 import type { FigureName, Figures } from "./figures";
+
+const ROWS_OF_THREE: FigureName[][] = [
+  ["optionsWon", "averageBooking", "openOptions"],
+  ["cancellations", "yearOnYear", "fleetShare"],
+];
+const ROWS_OF_TWO: FigureName[][] = [
+  ["optionsWon", "openOptions"],
+  ["averageBooking", "cancellations"],
+  ["yearOnYear", "fleetShare"],
+];
+/** Below this width, three labels do not fit side by side. */
+const NARROW = 385;
 
 interface FigureProps {
   figures: Figures;
@@ -40,7 +52,16 @@ function FigureRow({
             onPress={() => onOpen(name)}
             style={styles.figure}
           >
-            <Tile {...{ label, value, suffix, color, plain }} />
+            {plain ? (
+              <>
+                <Text variant="label">{label}</Text>
+                <Text variant="heading" tabular color={color}>
+                  {value}
+                </Text>
+              </>
+            ) : (
+              <Tile {...{ label, value, suffix, color }} />
+            )}
           </Tappable>
         );
       })}
@@ -75,7 +96,7 @@ export function HeadlineCard({
         {Boolean(place) && <Text variant="caption">{place}</Text>}
       </Tappable>
       <Divider />
-      <Column gap="xs">
+      <Column gap="xs" style={styles.money}>
         <FigureRow {...props} plain names={["bookingsCount", "commission"]} />
         <FigureRow {...props} plain names={["paidOut", "commissionOwed"]} />
       </Column>
@@ -85,22 +106,20 @@ export function HeadlineCard({
 
 /** How well the agent sells. */
 export function QualityTiles(props: FigureProps): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const rows = width / fontScale < NARROW ? ROWS_OF_TWO : ROWS_OF_THREE;
   return (
     <Column gap="sm">
-      <FigureRow
-        {...props}
-        names={["optionsWon", "averageBooking", "openOptions"]}
-      />
-      <FigureRow
-        {...props}
-        names={["cancellations", "yearOnYear", "fleetShare"]}
-      />
+      {rows.map((names) => (
+        <FigureRow key={names[0]} {...props} names={names} />
+      ))}
       <Text variant="caption">{performanceText.tapHint}</Text>
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  headline: { paddingBottom: space.md },
+  headline: { paddingBottom: space.sm },
+  money: { paddingTop: space.xs },
   figure: { flexGrow: 1, minHeight: TOUCH_TARGET },
 });

@@ -3,6 +3,7 @@ import {
   describePeriod,
   percentageOf,
   type BookingGroup,
+  type Money,
   type ReportPeriod,
 } from "@yacht-charter/rules";
 import { router } from "expo-router";
@@ -45,6 +46,19 @@ function changeLook(pct: number | null): Pick<Figure, "value" | "color"> {
   return pct > 0
     ? { value: `+${size}%`, color: "success" }
     : { value: `−${size}%`, color: "danger" };
+}
+
+/** What is owed never follows the period, and beside figures that do, its label says so. */
+function owedLook(
+  owed: Money,
+  { from, to }: ReportPeriod,
+): Pick<Figure, "label" | "color"> {
+  const { label, negativeLabel, allTime } = text.commissionOwed;
+  const name = owed < 0 ? negativeLabel : label;
+  return {
+    label: from || to ? allTime(name) : name,
+    ...(owed !== 0 && { color: owed < 0 ? "danger" : "warning" }),
+  };
 }
 
 /** Each figure as it is shown, with how it is counted and what lies behind it. */
@@ -91,11 +105,7 @@ export function figuresOf(
     },
     commissionOwed: {
       ...text.commissionOwed,
-      ...(owed > 0 && { color: "warning" }),
-      ...(owed < 0 && {
-        color: "danger",
-        label: text.commissionOwed.negativeLabel,
-      }),
+      ...owedLook(owed, period),
       value: price(Math.abs(owed)),
       working: text.commissionOwed.working(
         price(data.allTimeCommission),
@@ -119,8 +129,15 @@ export function figuresOf(
     },
     averageBooking: {
       ...text.averageBooking,
-      value: average === null ? text.none : price(average),
-      working: text.averageBooking.working(bookedValue, data.bookingsCount),
+      value: average === null ? text.none : price(Math.round(average)),
+      working:
+        average === null
+          ? undefined
+          : text.averageBooking.working(
+              bookedValue,
+              data.bookingsCount,
+              price(average),
+            ),
       evidence: [sold],
     },
     openOptions: {

@@ -46,7 +46,7 @@ export function MonthlyChart({
 
   return (
     <Card style={styles.card}>
-      <Inline>
+      <Inline style={styles.head}>
         <View style={styles.titles}>
           <Text role="heading" aria-level={2} strong>
             {text.title}
@@ -127,5 +127,7 @@ function MonthTable({
 
 const styles = StyleSheet.create({
   card: { paddingVertical: space.md },
+  // The button keeps its full target while its icon lines up with the chart.
+  head: { marginRight: -space.md },
   titles: { flex: 1 },
 });

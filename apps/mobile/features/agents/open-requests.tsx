@@ -1,16 +1,14 @@
-import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
-import { Button, Row, RowGroup, Section } from "@/components/ui";
+import { Button, RowGroup, Section } from "@/components/ui";
+import { BookingRow } from "@/features/desk/booking-row";
 import { useApiPages } from "@/lib/api";
 import { agentsText } from "@/lib/strings/agents";
-import { useFormat } from "@/lib/use-format";
 
 const text = agentsText.list;
-const SHOWN_AT_FIRST = 3;
+const SHOWN_AT_FIRST = 2;
 
 /** Agents' requests that wait for Confirm or Decline. Draws nothing where there are none. */
 export function OpenRequests(): ReactElement | null {
-  const format = useFormat();
   const [expanded, setExpanded] = useState(false);
   const { data, firstPage, loadMore } = useApiPages("listAgentRequests");
   if (!data?.length || !firstPage) return null;
@@ -19,20 +17,10 @@ export function OpenRequests(): ReactElement | null {
     <Section title={text.requests(firstPage.count)}>
       <RowGroup>
         {shown.map((request) => (
-          <Row
+          <BookingRow
             key={request.id}
-            title={request.clientName}
-            subtitle={[
-              `${request.yachtName} · ${format.range(request)}`,
-              text.requestedBy(
-                request.agentName ?? "",
-                request.optionExpiresAt
-                  ? format.instant(request.optionExpiresAt, "EEE HH:mm")
-                  : "",
-              ),
-            ].join("\n")}
-            value={format.price(request.total)}
-            onPress={() => router.push(`/bookings/${request.id}`)}
+            booking={request}
+            detail={text.requestedBy(request.agentName)}
           />
         ))}
         {shown.length < firstPage.count && (

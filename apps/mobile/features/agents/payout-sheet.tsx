@@ -1,25 +1,15 @@
-import { routes, type PayoutView } from "@yacht-charter/protocol";
+import type { PayoutView } from "@yacht-charter/protocol";
 import { payoutTitle } from "@yacht-charter/rules";
 import { router } from "expo-router";
-import type { ReactElement } from "react";
-import {
-  Button,
-  Card,
-  KeyValue,
-  Notice,
-  SaveButton,
-  Sheet,
-  TextField,
-  toast,
-} from "@/components/ui";
-import { useApiMutation } from "@/lib/api";
-import { useSubmit, useZodForm } from "@/lib/forms";
+import { useState, type ReactElement } from "react";
+import { Button, Card, KeyValue, SaveButton, Sheet } from "@/components/ui";
+import { ReasonSheet } from "@/features/invoicing/reason-sheet";
 import { agentsText } from "@/lib/strings/agents";
 import { useFormat } from "@/lib/use-format";
 
 const text = agentsText.payout;
 
-/** A payout's particulars, and its reversal. For operators. */
+/** A payout's particulars, and the way to reverse it. For operators. */
 export function PayoutSheet({
   payout,
   onClose,
@@ -28,17 +18,12 @@ export function PayoutSheet({
   onClose: () => void;
 }): ReactElement {
   const format = useFormat();
-  const form = useZodForm(routes.reversePayout.body, { reason: "" });
-  const reverse = useApiMutation("reversePayout");
-  const { submit, busy, error } = useSubmit(form, async (body) => {
-    await reverse.mutateAsync({ params: { id: payout.id }, body });
-    onClose();
-    toast(text.reversed);
-  });
-  const reversible = !payout.reversed && !payout.reversesId;
+  const [reversing, setReversing] = useState(false);
+  const amount = format.money(payout.amount);
+  const date = format.date(payout.date);
   const particulars = [
-    [text.amount, format.money(payout.amount)],
-    [text.date, format.date(payout.date)],
+    [text.amount, amount],
+    [text.date, date],
     [text.reference, payout.reference],
     [text.recordedBy, payout.recordedBy],
     [text.reason, payout.reason],
@@ -49,20 +34,30 @@ export function PayoutSheet({
     router.push(`/bookings/${payout.bookingId}`);
   }
 
+  if (reversing)
+    return (
+      <ReasonSheet
+        route="reversePayout"
+        id={payout.id}
+        title={text.reverse}
+        subtitle={`${amount} · ${date}`}
+        explanation={payout.paymentId ? text.reversesPayment : text.reverseHint}
+        doneMessage={text.reversed}
+        onClose={onClose}
+      />
+    );
   return (
     <Sheet
       title={payoutTitle(payout)}
       subtitle={payout.reversed ? text.reversedLabel : undefined}
       onClose={onClose}
-      dirty={form.formState.isDirty}
-      error={error}
       footer={
-        reversible && (
+        !payout.reversed &&
+        !payout.reversesId && (
           <SaveButton
             variant="danger"
             label={text.reverse}
-            busy={busy}
-            onPress={submit}
+            onPress={() => setReversing(true)}
           />
         )
       }
@@ -78,17 +73,6 @@ export function PayoutSheet({
           variant="secondary"
           label={text.openBooking}
           onPress={openBooking}
-        />
-      )}
-      {reversible && payout.bookingId !== null && (
-        <Notice tone="warning" message={text.reversesPayment} />
-      )}
-      {reversible && (
-        <TextField
-          control={form.control}
-          name="reason"
-          label={text.reason}
-          hint={text.reverseHint}
         />
       )}
     </Sheet>

@@ -63,7 +63,7 @@ export function PeriodChips({ period, onChange }: PeriodProps): ReactElement {
           />
         ))}
         <Chip
-          dropdown
+          dropdown={other}
           label={other ? describePeriod(period) : text.other}
           selected={other}
           onPress={() => setChoosing(true)}

@@ -1,12 +1,12 @@
 import { agentsTogether, type Ranking } from "@yacht-charter/rules";
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import {
   Card,
   Divider,
+  Inline,
   KeyValue,
   ProgressBar,
-  Split,
   Text,
 } from "@/components/ui";
 import { agentsText } from "@/lib/strings/agents";
@@ -28,9 +28,9 @@ export function SalesSplitCard({
   ] as const;
   return (
     <Card gap="md">
-      <Split>
+      <Inline wrap>
         {sides.map(([label, sales]) => (
-          <View key={label} accessible>
+          <View key={label} accessible style={styles.side}>
             <Text variant="label">{label}</Text>
             <Text variant="figure">{price(sales.bookedValue)}</Text>
             <Text variant="caption">
@@ -38,7 +38,7 @@ export function SalesSplitCard({
             </Text>
           </View>
         ))}
-      </Split>
+      </Inline>
       <ProgressBar
         value={(agents.sharePct ?? 0) / 100}
         label={text.agentsShare}
@@ -48,3 +48,5 @@ export function SalesSplitCard({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ side: { flexGrow: 1, minWidth: "45%" } });

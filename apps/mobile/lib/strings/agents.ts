@@ -25,8 +25,7 @@ export const agentsText = {
     emptyAction: "Invite an agent",
     requests: (count: number): string => `Requests to review (${count})`,
     moreRequests: "Show more requests",
-    requestedBy: (agent: string, expires: string): string =>
-      `From ${agent} · expires ${expires}`,
+    requestedBy: (agent: string | null): string => `From ${agent}`,
     throughAgents: "Through agents",
     direct: "Direct sales",
     agentsShare: "Agents' share of the booked value",
@@ -34,7 +33,6 @@ export const agentsText = {
       countOf(count, "booking") + (sharePct ? ` · ${sharePct}%` : ""),
     owedInAll: "Commission owed, all time",
     ranking: "Ranking",
-    rank: (rank: number): string => `Rank ${rank}`,
     owed: (amount: string): string => `${amount} owed`,
     owes: (amount: string): string => `Agent owes ${amount}`,
     nothingOwed: "Nothing owed",

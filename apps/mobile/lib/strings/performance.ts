@@ -10,7 +10,7 @@ export const performanceText = {
   rate: (pct: number): string => `${pct}% commission`,
   standing: (rank: number, agents: number, sharePct: number): string =>
     `Rank ${rank} of ${agents} · ${sharePct}% of the fleet's booked value`,
-  tapHint: "Tap a figure to see how it is counted, and what is behind it.",
+  tapHint: "Tap a figure to see how it is counted.",
   howCounted: "How it is counted",
   bookings: "Bookings",
   payouts: "Payouts",
@@ -62,6 +62,7 @@ export const figureText = {
   commissionOwed: {
     label: "Still owed",
     negativeLabel: "Agent owes",
+    allTime: (label: string): string => `${label} in all`,
     counted:
       "All commission less all payouts, whatever period is chosen. If a booking is cancelled after its commission was paid, the agent can owe money back.",
     working: (commission: string, paidOut: string): string =>
@@ -78,8 +79,8 @@ export const figureText = {
   averageBooking: {
     label: "Average",
     counted: "The booked value divided by the number of confirmed bookings.",
-    working: (value: string, count: number): string =>
-      `${value} ÷ ${bookings(count)}`,
+    working: (value: string, count: number, average: string): string =>
+      `${value} ÷ ${bookings(count)} = ${average}`,
   },
   openOptions: {
     label: "Open options",

@@ -35,6 +35,14 @@ type MoneyFormat = (amount: Money) => string;
 const SMALL_PRINT =
   "A booking counts on the day it was confirmed, for as long as it stays confirmed. Commission is rounded to the cent on each booking. This statement is not an invoice.";
 
+const POINTS_PER_DIGIT = 6.5;
+
+/** As wide as its total, so that no amount breaks over two lines. */
+const figureColumn = (total: string): { width: number; align: "right" } => ({
+  width: Math.max(72, total.length * POINTS_PER_DIGIT),
+  align: "right",
+});
+
 export function statementDocument(subject: StatementSubject): PdfDocument {
   const { statement, company, period, today } = subject;
   const money: MoneyFormat = (amount) => formatMoney(amount, company.currency);
@@ -86,10 +94,10 @@ function bookings(statement: CommissionStatement, money: MoneyFormat): Block {
     columns: [
       { label: "Booking", width: 68 },
       { label: "Client and charter" },
-      { label: "Total", width: 72, align: "right" },
+      { label: "Total", ...figureColumn(money(statement.bookedValue)) },
       { label: "Base", width: 106, align: "right" },
       { label: "Rate", width: 42, align: "right" },
-      { label: "Commission", width: 72, align: "right" },
+      { label: "Commission", ...figureColumn(money(statement.commission)) },
     ],
     rows: statement.bookings.map((booking) => [
       `${booking.reference}\n${formatDate(booking.confirmedOn)}`,
