@@ -147,7 +147,11 @@ test("an agent with two operators finds a week, requests it and checks their com
   await expect(button(page, /^Aurora.*€5,600/)).toBeVisible();
   await screenshots(page, "fleets");
   await expectAccessible(page);
+  await button(page, /^Aurora/).click();
+  await expect(button(page, /, Free, .*€5,600$/).first()).toBeVisible();
+  await tab(page, "Fleets").click();
   await button(page, /^Bonaca.*£4,000/).click();
+  await expect(page).toHaveURL(/\/yachts\/[\w-]+$/);
   await button(page, /, Free, .*£4,000$/)
     .nth(2)
     .click();
@@ -166,9 +170,11 @@ test("an agent with two operators finds a week, requests it and checks their com
   await button(office, "Confirm option").click();
   await button(office.getByRole("alertdialog"), "Confirm").click();
   await expect(shown(page, /^Confirmed$/)).toBeVisible();
-  await site.mailbox.take(email, /^Request confirmed: Bonaca/);
 
   await button(page, "Back").click();
+  // Behind these weeks lies the list of fleets, not the other operator's yacht.
+  await button(page, "Back").click();
+  await expect(page.getByRole("heading", { name: "Fleets" })).toBeVisible();
   await tab(page, "My bookings").click();
   await expect(button(page, /^Rossi.*£600.00 commission/s)).toBeVisible();
   await expect(button(page, /^Solent Yachts.*£600.00/)).toBeVisible();
@@ -179,4 +185,9 @@ test("an agent with two operators finds a week, requests it and checks their com
   await expect(button(page, "Statement")).toBeVisible();
   await expect(button(page, /Record payout|Fleet share/)).toHaveCount(0);
   await screenshots(page, "own-performance");
+
+  // The mail is from Solent Yachts, and the app was left at Adria Sails.
+  const mail = await site.mailbox.take(email, /^Request confirmed: Bonaca/);
+  await page.goto(/http\S+/.exec(mail.text)[0]);
+  await expect(shown(page, "£600.00")).toBeVisible();
 });

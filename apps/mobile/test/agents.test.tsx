@@ -41,14 +41,14 @@ async function agency() {
 const button = (name) => screen.findByRole("button", { name });
 
 test("check 10: an operator reads an agent's figures, pays out, reverses it and shares the statement", async () => {
-  const { standIn, owner, agent, book } = await agency();
+  const { standIn, owner, book } = await agency();
   standIn.setNow("2026-12-05T09:00:00.000Z");
   await book(10, "Novak", 9000);
   standIn.setNow(NOW);
   await book(17, "Weber", 6000);
 
-  const path = `/agents/${agent.agentLinkId}`;
-  await launchApp(standIn, { as: owner, path });
+  await launchApp(standIn, { as: owner, path: "/agents" });
+  await tap("Blue Water Travel");
   await button(/^Booked value: €15,000/);
   await button("Commission: €1,500");
   await tap("This year");
@@ -136,4 +136,19 @@ test("an agent is told that dates are taken but not by whom, requests others, an
   await tap("Withdraw");
   await screen.findByText("This booking is cancelled");
   expect((await owner.api.call("listAgentRequests")).count).toBe(0);
+});
+
+test("an agent opens a yacht's weeks from Fleets, and their commission from My bookings", async () => {
+  const { standIn, yacht, agent, book } = await agency();
+  await book(10, "Novak", 9000);
+  const app = await launchApp(standIn, { as: agent, path: "/fleets" });
+  await tap("Aurora");
+  await screen.findByRole("heading", { name: "Aurora" });
+  expect(app.getPathname()).toBe(`/yachts/${yacht.id}`);
+
+  await tap("My bookings", "tab");
+  await screen.findByText(/€900.00 commission/);
+  await tap("€900.00 earned");
+  await button("Booked value: €9,000");
+  expect(screen.queryByText(/Fleet share|Record payout|Rank/)).toBeNull();
 });

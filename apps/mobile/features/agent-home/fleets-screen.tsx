@@ -1,5 +1,9 @@
 import { formatPrice, type Yacht } from "@yacht-charter/rules";
-import { router } from "expo-router";
+import { router, useNavigation } from "expo-router";
+import type {
+  NavigationProp,
+  ParamListBase,
+} from "expo-router/react-navigation";
 import { useState, type ReactElement } from "react";
 import {
   Button,
@@ -16,6 +20,7 @@ import { describeYacht } from "@/features/yachts/describe-yacht";
 import { useApiQuery, useYachts } from "@/lib/api";
 import { switchCompany } from "@/lib/session";
 import { agentHomeText } from "@/lib/strings/agent-home";
+import { feedText } from "@/lib/strings/feeds";
 import { useOperators, type Operator } from "./use-operators";
 
 const text = agentHomeText.fleets;
@@ -46,11 +51,20 @@ const lowestPrice = ({ weeklyPrice, seasons }: Yacht): number =>
 
 function OperatorFleet({ operator }: { operator: Operator }): ReactElement {
   const [expanded, setExpanded] = useState(false);
+  const tabs = useNavigation<NavigationProp<ParamListBase>>();
   const fleet = useApiQuery("listYachts", { companyId: operator.id });
 
   function open(path: string): void {
     switchCompany(operator.id);
     router.navigate(path);
+  }
+
+  // A plain link would stack these weeks on the last yacht seen, which may be another operator's.
+  function openWeeks({ id }: Yacht): void {
+    switchCompany(operator.id);
+    tabs.navigate("yachts", {
+      state: { routes: [{ name: "[id]/index", params: { id } }] },
+    });
   }
 
   function rowOf(yacht: Yacht): ReactElement {
@@ -63,7 +77,7 @@ function OperatorFleet({ operator }: { operator: Operator }): ReactElement {
         value={yacht.seasons.length > 0 ? text.from(price) : price}
         trailing={<Text variant="caption">{text.perWeek}</Text>}
         chevron
-        onPress={() => open(`/yachts/${yacht.id}`)}
+        onPress={() => openWeeks(yacht)}
       />
     );
   }
@@ -91,6 +105,11 @@ function OperatorFleet({ operator }: { operator: Operator }): ReactElement {
                   onPress={() => setExpanded(true)}
                 />
               )}
+              <Row
+                icon="calendar-outline"
+                title={feedText.title}
+                onPress={() => open("/settings/feeds")}
+              />
             </RowGroup>
           )
         }

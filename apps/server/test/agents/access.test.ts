@@ -251,7 +251,7 @@ describe("requests", () => {
     expect([...first.items, ...rest.items]).toEqual(requests);
     const asked = await server.mailbox.take(owner.email, /8 – 15 Jan 2028/);
     expect(asked.subject).toContain("Request from Blue Horizon: Aurora");
-    expect(asked.text).toContain(`/app/bookings/${won.id}`);
+    expect(asked.text).toContain(`&booking=${won.id}`);
     expect(asked.replyTo.value[0].address).toBe(agent.email);
 
     await agent.api.call("cancelBooking", {

@@ -51,7 +51,7 @@ export class RequestNotifier {
     if (withdrawn || agent.status !== "active") return;
 
     await this.quotas.take(MAILS_PER_LINK, agent.id);
-    const link = `${publicUrl(this.settings)}/app/bookings/${id}`;
+    const link = `${publicUrl(this.settings)}/app/agents/request?company=${company.id}&booking=${id}`;
     const news = { ledger, company, link };
     if (!answered)
       return this.mailer.send(
