@@ -33,7 +33,8 @@ export function PerformanceActions({
   const onClose = (): void => setSheet(null);
 
   async function revoke(): Promise<void> {
-    if (!(await confirm(text.invitation.askRevoke(agentNameOf(agent))))) return;
+    const title = text.invitation.revokeTitle(agentNameOf(agent));
+    if (!(await confirm({ title, ...text.invitation.askRevoke }))) return;
     revocation.mutate(
       { params: { id: agent.id } },
       {

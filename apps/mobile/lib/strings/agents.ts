@@ -86,13 +86,13 @@ export const agentsText = {
     sendAgain: "Send again",
     inviteAgain: "Invite again",
     revoke: "Revoke access",
-    askRevoke: (name: string) => ({
-      title: `Revoke ${name}?`,
+    revokeTitle: (name: string): string => `Revoke ${name}?`,
+    askRevoke: {
       message:
         "They lose access at once. Their bookings, open options and commission remain, and you can invite them again.",
       confirmLabel: "Revoke",
       danger: true,
-    }),
+    },
     accessRevoked: "Access revoked",
   },
   period: {

@@ -95,7 +95,8 @@ export const agentHandlers: Handlers = {
   listAgentRequests({ query }, call) {
     const requests = summariesWhere(
       call,
-      ({ status, requestedByAgent }) => status === "option" && requestedByAgent,
+      ({ status, requestedByAgent, agentLinkId }) =>
+        status === "option" && requestedByAgent && agentLinkId !== null,
     ).sort((a, b) =>
       String(a.optionExpiresAt).localeCompare(String(b.optionExpiresAt)),
     );

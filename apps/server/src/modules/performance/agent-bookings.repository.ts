@@ -31,7 +31,7 @@ const BY_EXPIRY: Order = {
 };
 
 const OPEN_REQUEST =
-  "company_id = ? AND status = 'option' AND requested_by_agent";
+  "company_id = ? AND status = 'option' AND requested_by_agent AND agent_link_id IS NOT NULL";
 
 @Injectable()
 export class AgentBookingsRepository {
