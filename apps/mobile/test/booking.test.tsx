@@ -32,6 +32,8 @@ async function fleet() {
   await addYacht("Helios", 5400);
   return {
     standIn,
+    owner,
+    aurora,
     api,
     open: (path) => launchApp(standIn, { as: owner, path }),
     newBooking: `/bookings/new?yachtId=${aurora.id}&startDate=${WEEK.startDate}`,
@@ -150,4 +152,23 @@ test("an edit made on top of a colleague's keeps both, and confirms the option",
     guests: 7,
     total: 5769,
   });
+});
+
+test("an agent's request is declined with a reason", async () => {
+  const { standIn, owner, aurora, open, bookings } = await fleet();
+  const agent = await standIn.agent(owner);
+  const { id } = await agent.api.call("createBooking", {
+    body: { ...WEEK, yachtId: aurora.id, clientName: "Weber", guests: 4 },
+  });
+  await open(`/bookings/${id}`);
+  await screen.findByText(/^Requested by/);
+  await tap("More actions");
+  await tap(/Decline request/);
+  await pass();
+  await tap("Dates do not fit");
+  await tap("Decline request");
+
+  await screen.findByText("Nothing due");
+  expect(screen.getAllByText("Dates do not fit")).toHaveLength(2);
+  expect(await bookings()).toMatchObject([{ status: "cancelled" }]);
 });

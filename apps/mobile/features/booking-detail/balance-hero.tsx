@@ -5,8 +5,10 @@ import { Card, Column, Inline, Pill, ProgressBar, Text } from "@/components/ui";
 import { useMembership } from "@/lib/session";
 import { bookingDetail as text } from "@/lib/strings/booking-detail";
 import { bookingForm } from "@/lib/strings/booking-form";
+import { deskText } from "@/lib/strings/desk";
 import { paymentStatusLooks } from "@/lib/strings/labels";
 import { useFormat } from "@/lib/use-format";
+import { useNow } from "@/lib/use-today";
 
 interface HeroProps {
   label: string;
@@ -62,6 +64,7 @@ export function BalanceHero({
   booking: BookingDetail;
 }): ReactElement {
   const { money, date, instant } = useFormat();
+  const now = useNow();
   const zone = bookingForm.expiryZone(useMembership().timeZone);
   const { balanceDue, paidAmount, unpaidAmount, uninvoicedAmount } = booking;
   const { status, paymentStatus, optionExpiresAt, nextDueDate } = booking;
@@ -71,6 +74,14 @@ export function BalanceHero({
       <Hero
         label={text.optionTotal}
         figure={money(booking.total)}
+        pill={
+          optionExpiresAt && (
+            <Pill
+              tone="warning"
+              label={deskText.timeLeft(optionExpiresAt, now)}
+            />
+          )
+        }
         lines={[
           optionExpiresAt && text.expires(instant(optionExpiresAt), zone),
         ]}

@@ -11,12 +11,12 @@ import {
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { Row, RowGroup, Section, Text } from "@/components/ui";
+import { describeYacht } from "@/features/yachts/describe-yacht";
 import { useApiQuery, useOnline } from "@/lib/api";
 import { bookingForm as text } from "@/lib/strings/booking-form";
 import { useFormat } from "@/lib/use-format";
 import { useToday } from "@/lib/use-today";
 import type { StepProps } from "./step-props";
-import { describeYacht } from "./yacht-field";
 
 const MAX_OTHER_YACHTS = 3;
 

@@ -16,6 +16,7 @@ import { Keyboard, type ScrollView } from "react-native";
 import { Button, Screen, toast } from "@/components/ui";
 import { useSubmit } from "@/lib/forms";
 import { bookingForm as text } from "@/lib/strings/booking-form";
+import { useFormat } from "@/lib/use-format";
 import { BlockFields, CharterStep } from "./charter-step";
 import { ClashNotice } from "./clash-notice";
 import { ClientStep } from "./client-step";
@@ -60,6 +61,7 @@ export function BookingForm({
   notice,
   hidesError,
 }: BookingFormProps): ReactElement {
+  const format = useFormat();
   const scroller = useRef<ScrollView>(null);
   const [chosenStep, setStep] = useState(firstStep);
   const [refusal, setRefusal] = useState<CharterOptions["refusal"]>();
@@ -108,9 +110,14 @@ export function BookingForm({
   const titles = booking
     ? { charter: text.editTitle, block: text.editBlockTitle }
     : { charter: text.newTitle, block: text.blockTitle };
+  // Past the first step, this is the only reminder of what is being booked.
+  const subject =
+    step !== "charter" && charter.yacht
+      ? `${charter.yacht.name}, ${format.range(charter.dates)}`
+      : text.steps[step];
   const progress = isBlock
     ? text.blockSubtitle
-    : text.stepOf(steps.indexOf(step) + 1, steps.length, text.steps[step]);
+    : text.stepOf(steps.indexOf(step) + 1, steps.length, subject);
   return (
     <Screen
       title={isBlock ? titles.block : titles.charter}

@@ -41,21 +41,20 @@ export function PriceStep(props: StepProps): ReactElement {
       </Section>
       <BookingExtras {...props} />
       <Section title={text.terms}>
-        <Split>
-          <AmountField
-            control={control}
-            name="securityDeposit"
-            label={text.securityDeposit}
-            hint={text.securityDepositHint}
-            blank={0}
-          />
-          <PercentField
-            control={control}
-            name="taxRatePct"
-            label={text.taxRate}
-            hint={text.taxRateHint}
-          />
-        </Split>
+        <AmountField
+          control={control}
+          name="securityDeposit"
+          label={text.securityDeposit}
+          hint={text.securityDepositHint}
+          blank={0}
+        />
+        <PercentField
+          control={control}
+          name="taxRatePct"
+          label={text.taxRate}
+          hint={text.taxRateHint}
+        />
+
         <AgentFields {...props} />
       </Section>
       <Summary {...props} />

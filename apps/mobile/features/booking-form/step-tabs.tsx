@@ -40,7 +40,12 @@ export function StepTabs({
 }
 
 const useStyles = themedStyles((colors) => ({
-  tabs: { flexDirection: "row", gap: space.sm, marginVertical: -space.sm },
+  tabs: {
+    flexDirection: "row",
+    gap: space.sm,
+    marginTop: -space.sm,
+    marginBottom: -space.xs,
+  },
   tab: {
     flex: 1,
     minHeight: TOUCH_TARGET,

@@ -1,15 +1,10 @@
-import type { Yacht } from "@yacht-charter/rules";
 import { useState, type ReactElement } from "react";
 import { useFormState } from "react-hook-form";
 import { PickerSheet, PressField } from "@/components/ui";
+import { describeYacht } from "@/features/yachts/describe-yacht";
 import { bookingForm as text } from "@/lib/strings/booking-form";
 import { yachtTypeLabels } from "@/lib/strings/labels";
 import type { StepProps } from "./step-props";
-
-/** `Catamaran · Split · 10 berths` */
-export function describeYacht(yacht: Yacht): string {
-  return `${yachtTypeLabels[yacht.type]} · ${yacht.base} · ${text.berths(yacht.berths)}`;
-}
 
 export function YachtField({
   form,
