@@ -3,3 +3,4 @@ export { StandIn } from "@yacht-charter/stand-in";
 export * from "./app";
 export { complaints } from "./complaints";
 export { device } from "./device";
+export * from "./fleet";
