@@ -1,8 +1,18 @@
 import { dark, light, type Palette } from "@yacht-charter/theme";
-import { StyleSheet, useColorScheme } from "react-native";
+import { useSyncExternalStore } from "react";
+import { Appearance, StyleSheet } from "react-native";
 
+function onSchemeChange(listener: () => void): () => void {
+  const subscription = Appearance.addChangeListener(listener);
+  return () => subscription.remove();
+}
+
+const currentPalette = (): Palette =>
+  Appearance.getColorScheme() === "dark" ? dark : light;
+
+/** On the web, `useColorScheme` misses a change that comes while a component is redrawing. */
 export function usePalette(): Palette {
-  return useColorScheme() === "dark" ? dark : light;
+  return useSyncExternalStore(onSchemeChange, currentPalette);
 }
 
 /** Makes a hook that gives the style sheet for the system's light or dark mode. */

@@ -1,4 +1,5 @@
 import { QueryClientProvider } from "@tanstack/react-query";
+import { dark } from "@yacht-charter/theme";
 import {
   DarkTheme,
   DefaultTheme,
@@ -8,7 +9,6 @@ import {
 } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, type ReactElement } from "react";
-import { useColorScheme } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { OverlayHost, usePalette } from "@/components/ui";
 import { queryClient } from "@/lib/api";
@@ -22,8 +22,9 @@ void SplashScreen.preventAutoHideAsync();
 
 export function RootLayout(): ReactElement {
   const ready = useStartup();
-  const { page } = usePalette();
-  const theme = useColorScheme() === "dark" ? DarkTheme : DefaultTheme;
+  const colors = usePalette();
+  const { page } = colors;
+  const theme = colors === dark ? DarkTheme : DefaultTheme;
   useEffect(() => {
     if (ready) void SplashScreen.hideAsync();
   }, [ready]);

@@ -1,8 +1,8 @@
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import type { CompanyView, Page } from "@yacht-charter/protocol";
-import type { Yacht } from "@yacht-charter/rules";
+import { monthRange, type PlainMonth, type Yacht } from "@yacht-charter/rules";
 import { useMembership, useScope } from "../session/hooks";
-import { apiQuery, useApiQuery } from "./queries";
+import { apiQuery, useApiQuery, type ApiRequest } from "./queries";
 
 const itemsOf = (page: Page<Yacht>): Yacht[] => page.items;
 
@@ -18,4 +18,10 @@ export function useCompany(): UseQueryResult<CompanyView> {
     {},
     { enabled: useMembership().role !== "agent" },
   );
+}
+
+/** A month of the calendar. Screens and the offline copy must ask alike to share it. */
+export function monthRequest(month: PlainMonth): ApiRequest<"listBookings"> {
+  const { startDate, endDate } = monthRange(month);
+  return { query: { from: startDate, to: endDate } };
 }

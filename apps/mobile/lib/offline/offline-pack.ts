@@ -8,12 +8,12 @@ import {
   addMonths,
   byStartDate,
   monthOf,
-  monthRange,
   overlaps,
   type PlainDate,
 } from "@yacht-charter/rules";
 import { apiQuery } from "../api/queries";
 import { queryClient } from "../api/query-client";
+import { monthRequest } from "../api/shared-queries";
 import type { Scope } from "../session/hooks";
 import { setEssentials } from "./snapshot";
 
@@ -79,14 +79,10 @@ export class OfflinePack {
     return [...fleet, apiQuery(scope, "getCompany"), ...dayLists];
   }
 
-  /** The calendar's own request. Offline, the weekly view is drawn from these too. */
+  /** Offline, the weekly view is drawn from these too. */
   private month(offset: number): PackQuery {
-    const { startDate, endDate } = monthRange(
-      addMonths(monthOf(this.today), offset),
-    );
-    return apiQuery(this.scope, "listBookings", {
-      query: { from: startDate, to: endDate },
-    });
+    const month = addMonths(monthOf(this.today), offset);
+    return apiQuery(this.scope, "listBookings", monthRequest(month));
   }
 
   private detail(id: string): PackQuery {
