@@ -87,16 +87,7 @@ function TabBar({
               }
               style={styles.tab}
             >
-              <View>
-                <Icon name={icon} size={23} color={color} />
-                {count > 0 && (
-                  <View style={styles.badge}>
-                    <Text strong allowFontScaling={false} style={styles.count}>
-                      {count}
-                    </Text>
-                  </View>
-                )}
-              </View>
+              <Icon name={icon} size={23} color={color} />
               <Text
                 strong
                 color={color}
@@ -106,6 +97,13 @@ function TabBar({
               >
                 {label}
               </Text>
+              {count > 0 && (
+                <View style={styles.badge}>
+                  <Text strong allowFontScaling={false} style={styles.count}>
+                    {count}
+                  </Text>
+                </View>
+              )}
             </Tappable>
           );
         })}
@@ -136,8 +134,9 @@ const useStyles = themedStyles((colors) => ({
   label: { fontSize: 11, lineHeight: 14 },
   badge: {
     position: "absolute",
-    top: -4,
-    left: 16,
+    top: space.xs,
+    left: "50%",
+    marginLeft: space.xs,
     minWidth: 16,
     paddingHorizontal: space.xs,
     alignItems: "center",

@@ -3,6 +3,7 @@ import { focusManager } from "@tanstack/react-query";
 import {
   persistQueryClientRestore,
   persistQueryClientSave,
+  type Persister,
 } from "@tanstack/react-query-persist-client";
 import type { Me } from "@yacht-charter/protocol";
 import Constants from "expo-constants";
@@ -14,13 +15,15 @@ import { splitStorage } from "./split-storage";
 
 const SAVE_AFTER_MS = 1000;
 
-const persister = createAsyncStoragePersister({
-  storage: splitStorage,
-  key: "yacht-charter.cache",
-  throttleTime: 0,
-  serialize: writeSnapshot,
-  deserialize: readSnapshot,
-});
+/** A new one for each use: its throttle goes by the clock, and would stall if that were set back. */
+const newPersister = (): Persister =>
+  createAsyncStoragePersister({
+    storage: splitStorage,
+    key: "yacht-charter.cache",
+    throttleTime: 0,
+    serialize: writeSnapshot,
+    deserialize: readSnapshot,
+  });
 
 /** Another user's cache is never read, nor that of a release whose replies had other shapes. */
 const busterFor = (me: Me): string =>
@@ -33,14 +36,14 @@ function save(): void {
   lastWrite = lastWrite
     .then(() => {
       const { me } = session.get();
-      if (!me) return persister.removeClient();
+      if (!me) return newPersister().removeClient();
       const dehydrateOptions = {
         shouldDehydrateQuery: isWorthSaving,
         shouldDehydrateMutation: () => false,
       };
       return persistQueryClientSave({
         queryClient,
-        persister,
+        persister: newPersister(),
         buster: busterFor(me),
         dehydrateOptions,
       });
@@ -65,10 +68,10 @@ function dropLostCompanies(before: Me | null, me: Me | null): void {
 /** Fills the cache from the device. Call it once the session is restored. */
 export async function restoreCache(): Promise<void> {
   const { me } = session.get();
-  if (!me) return persister.removeClient();
+  if (!me) return newPersister().removeClient();
   await persistQueryClientRestore({
     queryClient,
-    persister,
+    persister: newPersister(),
     buster: busterFor(me),
     maxAge: CACHE_LIFE_MS,
   });

@@ -1,0 +1,65 @@
+import { expect, test } from "@jest/globals";
+import { act } from "@testing-library/react-native";
+import { router } from "expo-router";
+import { readdirSync } from "node:fs";
+import { common } from "@/lib/strings/common";
+import { shellText } from "@/lib/strings/shell";
+import { addYacht, book, launchApp, pass, screen, StandIn } from "./support";
+
+/** The path of every route file, so that a new screen is covered without being listed. */
+const PATHS = readdirSync("app", { recursive: true })
+  .filter((file) => file.endsWith(".tsx") && !/_layout|\+not-found/.test(file))
+  .map(
+    (file) =>
+      `/${file}`
+        .replaceAll("\\", "/")
+        .replace(/\/\([^)]+\)|(\/index)?\.tsx$/g, "") || "/",
+  );
+
+const AGENTS_ONLY = ["/fleets", "/my-bookings", "/request"];
+const SHARED = ["/", "/free", "/settings", "/bookings/[id]", "/yachts/[id]"];
+const FAILURES = [
+  shellText.crash.title,
+  shellText.notFound.heading,
+  common.loadFailed,
+  common.notAvailable,
+];
+
+test.each([
+  [
+    "owner",
+    PATHS.filter((path) => ![...AGENTS_ONLY, "/sign-in"].includes(path)),
+  ],
+  ["agent", [...AGENTS_ONLY, ...SHARED]],
+])("every screen of an %s loads", async (role, paths) => {
+  const standIn = new StandIn();
+  const owner = await standIn.operator();
+  const agent = await standIn.agent(owner);
+  const yacht = await addYacht(owner);
+  const booking = await book(owner, yacht, { agentLinkId: agent.agentLinkId });
+  const ids = {
+    yachts: yacht.id,
+    bookings: booking.id,
+    invoices: booking.invoices[0].id,
+    agents: agent.agentLinkId,
+  };
+  const app = await launchApp(standIn, {
+    as: { owner, agent }[role],
+    path: "/settings",
+  });
+
+  for (const pattern of paths) {
+    const path = pattern.replace("[id]", ids[pattern.split("/")[1]]);
+    await act(async () => router.navigate(path));
+    await pass();
+    expect({
+      path: app.getPathname(),
+      titled: screen.queryAllByRole("heading").length > 0,
+      loading: screen.queryAllByLabelText(common.loading).length > 0,
+      failures: FAILURES.filter(
+        (text) => screen.queryAllByText(text).length > 0,
+      ),
+    }).toEqual({ path, titled: true, loading: false, failures: [] });
+    if (router.canDismiss()) await act(async () => router.dismissAll());
+  }
+});

@@ -1,0 +1,84 @@
+import { OFFLINE_MESSAGE } from "@yacht-charter/client";
+import { addDays, dateIn } from "@yacht-charter/rules";
+import {
+  button,
+  cutOff,
+  expect,
+  expectAccessible,
+  screenshots,
+  shown,
+  tab,
+  test,
+  textbox,
+} from "./support/index.ts";
+
+const stored = (page) =>
+  page.evaluate(() => Object.values(localStorage).join());
+
+test("check 11: offline, cached data is shown and saving is disabled", async ({
+  operator,
+  openApp,
+}) => {
+  const today = dateIn(operator.company.timeZone, new Date().toISOString());
+  const yacht = await operator.addYacht();
+  const booking = await operator.book(yacht, {
+    startDate: today,
+    endDate: addDays(today, 7),
+  });
+  const page = await openApp(operator);
+  const bar = page.getByRole("button", { name: /^Novak, confirmed/ });
+  await expect(bar).toBeVisible();
+  await expect.poll(() => stored(page)).toContain(booking.invoices[0].number);
+
+  await test.step("airplane mode", async () => {
+    await page.context().setOffline(true);
+    await expect(shown(page, OFFLINE_MESSAGE)).toBeVisible();
+    await expect(bar).toBeVisible();
+    await page.context().setOffline(false);
+    await expect(shown(page, OFFLINE_MESSAGE)).toBeHidden();
+  });
+
+  const reconnect = await cutOff(page);
+  await test.step("a cold start with a signal but no server", async () => {
+    await page.reload();
+    await expect(shown(page, OFFLINE_MESSAGE)).toBeVisible();
+    await expect(shown(page, /^Last updated /)).toBeVisible();
+    await expectAccessible(page);
+    await screenshots(page, "offline-calendar");
+    await bar.click();
+    await expect(shown(page, booking.invoices[0].number).first()).toBeVisible();
+    await screenshots(page, "offline-booking");
+
+    await page.goto(`/app/?date=${addDays(today, 300)}`);
+    await expect(shown(page, /not loaded/i).first()).toBeVisible();
+    await screenshots(page, "offline-never-loaded");
+  });
+
+  await page.goto(
+    `/app/bookings/new?yachtId=${yacht.id}&startDate=${addDays(today, 7)}&endDate=${addDays(today, 14)}&step=client`,
+  );
+  await textbox(page, "Client name").fill("Weber");
+  await button(page, "Next").click();
+  await expect(button(page, "Save")).toBeDisabled();
+  await expect(shown(page, OFFLINE_MESSAGE)).toBeVisible();
+  await screenshots(page, "offline-form");
+
+  reconnect();
+  await button(page, "Save").click();
+  await expect(page.getByRole("heading", { name: "Weber" })).toBeVisible();
+
+  await test.step("signing out offline clears the device", async () => {
+    await button(page, "Back").click();
+    await tab(page, "Settings").click();
+    await cutOff(page);
+    await page.getByRole("button", { name: "Sign out" }).click();
+    await page
+      .getByRole("alertdialog")
+      .getByRole("button", { name: "Sign out" })
+      .click();
+    await expect(page.getByRole("heading", { name: "Sign in" })).toBeVisible();
+    await expect.poll(() => stored(page)).toBe("");
+    await page.reload();
+    await expect(page.getByRole("heading", { name: "Sign in" })).toBeVisible();
+  });
+});
