@@ -75,13 +75,13 @@ export const companyText = {
 export const numberingText = {
   next: "Next invoice",
   nextYear: (year: number, number: string): string =>
-    `If the one after it falls in ${year}, it is ${number}.`,
+    `Then ${number}, if issued in ${year}`,
   unclear: "Check the prefix and the number",
   prefix: "Invoice prefix",
   sequence: "Next number",
   sequenceHint: "It can only be raised.",
   restart: "Restart each year",
-  restartHint: "The first invoice of a new year gets number 1.",
+  restartHint: "Each new year begins at 0001.",
   about:
     "Invoices and credit notes share one series. Issued numbers never change and are never used again.",
   askRaise: (number: string): string => `Continue at ${number}?`,
