@@ -4,7 +4,16 @@ import { router } from "expo-router";
 import { readdirSync } from "node:fs";
 import { common } from "@/lib/strings/common";
 import { shellText } from "@/lib/strings/shell";
-import { addYacht, book, launchApp, pass, screen, StandIn } from "./support";
+import {
+  addYacht,
+  book,
+  fill,
+  launchApp,
+  pass,
+  screen,
+  StandIn,
+  tap,
+} from "./support";
 
 /** The path of every route file, so that a new screen is covered without being listed. */
 const PATHS = readdirSync("app", { recursive: true })
@@ -18,6 +27,8 @@ const PATHS = readdirSync("app", { recursive: true })
 
 const AGENTS_ONLY = ["/fleets", "/my-bookings", "/request"];
 const SHARED = ["/", "/free", "/settings", "/bookings/[id]", "/yachts/[id]"];
+/** The link in a request's mail only leads on. */
+const LEADS_TO = { "/agents/request": "/" };
 const FAILURES = [
   shellText.crash.title,
   shellText.notFound.heading,
@@ -59,7 +70,31 @@ test.each([
       failures: FAILURES.filter(
         (text) => screen.queryAllByText(text).length > 0,
       ),
-    }).toEqual({ path, titled: true, loading: false, failures: [] });
+    }).toEqual({
+      path: LEADS_TO[path] ?? path,
+      titled: true,
+      loading: false,
+      failures: [],
+    });
     if (router.canDismiss()) await act(async () => router.dismissAll());
   }
+});
+
+test("going back from a changed form asks first, and keeps what was typed", async () => {
+  const standIn = new StandIn();
+  const app = await launchApp(standIn, {
+    as: await standIn.operator(),
+    path: "/yachts",
+  });
+  await act(async () => router.push("/yachts/new"));
+  await fill("Name", "Bonaca");
+
+  await act(async () => router.back());
+  await tap("Keep editing");
+  expect(screen.getByDisplayValue("Bonaca")).toBeOnTheScreen();
+
+  await tap("Back");
+  await tap("Discard");
+  await pass();
+  expect(app.getPathname()).toBe("/yachts");
 });
