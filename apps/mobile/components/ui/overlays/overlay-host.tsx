@@ -149,5 +149,5 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.button,
     backgroundColor: colors.text,
   },
-  toastText: { flexShrink: 1 },
+  toastText: { flexShrink: 1, minWidth: 0 },
 }));
