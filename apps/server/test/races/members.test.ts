@@ -50,26 +50,30 @@ test.each(Object.keys(moves))(
   },
 );
 
-test("bookings that race a company's deletion are refused cleanly, and leave nothing", async () => {
-  const owner = await server.operator();
-  const yacht = await owner.addYacht();
-  const book = (day) =>
-    owner.book(yacht, {
-      startDate: `2027-06-${10 + day}`,
-      endDate: `2027-06-${11 + day}`,
-    });
-  const outcomes = await Promise.allSettled([
-    ...[0, 1, 2, 3, 4].map(book),
-    owner.api.call("deleteCompany", { query: { name: owner.company.name } }),
-    ...[5, 6, 7, 8, 9].map(book),
-  ]);
-  expect(outcomes[5].status).toBe("fulfilled");
-  for (const outcome of outcomes)
-    if (outcome.status === "rejected")
-      expect([403, 404]).toContain(outcome.reason.status);
-  expect(
-    await server.sql("SELECT id FROM bookings WHERE company_id = $1", [
-      owner.company.id,
-    ]),
-  ).toEqual([]);
-});
+test(
+  "bookings that race a company's deletion are refused cleanly, and leave nothing",
+  { repeats: 3 },
+  async () => {
+    const owner = await server.operator();
+    const yacht = await owner.addYacht();
+    const book = (day) =>
+      owner.book(yacht, {
+        startDate: `2027-06-${10 + day}`,
+        endDate: `2027-06-${11 + day}`,
+      });
+    const outcomes = await Promise.allSettled([
+      ...[0, 1, 2, 3, 4].map(book),
+      owner.api.call("deleteCompany", { query: { name: owner.company.name } }),
+      ...[5, 6, 7, 8, 9].map(book),
+    ]);
+    expect(outcomes[5]).toEqual({ status: "fulfilled" });
+    for (const outcome of outcomes)
+      if (outcome.status === "rejected")
+        expect([403, 404]).toContain(outcome.reason.status);
+    expect(
+      await server.sql("SELECT id FROM bookings WHERE company_id = $1", [
+        owner.company.id,
+      ]),
+    ).toEqual([]);
+  },
+);

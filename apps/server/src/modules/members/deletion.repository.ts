@@ -9,6 +9,12 @@ import type { Write } from "../../common/writes/company-writes.ts";
 export class DeletionRepository {
   /** Foreign keys take everything else with it. */
   deleteCompany({ sql, companyId }: Write): void {
+    // The cascade alone would take the counters first, and so deadlock with bookings under way.
+    for (const table of ["bookings", "agent_links", "yachts"])
+      void sql.defer(
+        `SELECT count(*) FROM (SELECT FROM ${table} WHERE company_id = $1 ORDER BY id FOR NO KEY UPDATE) locked`,
+        [companyId],
+      );
     void sql.defer("DELETE FROM companies WHERE id = $1", [companyId]);
     // Stored replies hold client data, and have no foreign key.
     void sql.defer("DELETE FROM idempotency_keys WHERE company_id = $1", [
