@@ -16,7 +16,6 @@ import {
 import { calendarText } from "@/lib/strings/calendar";
 import type { GridFrameProps, PinnedLabelProps } from "./grid-frame-props";
 import { useFrameStyles } from "./grid-frame-styles";
-import { DATES_HEIGHT } from "./timeline";
 
 const NameWidth = createContext(0);
 
@@ -57,7 +56,7 @@ export function GridFrame({
       onScroll={({ currentTarget }) =>
         onScroll({ x: currentTarget.scrollLeft, y: currentTarget.scrollTop })
       }
-      style={{ ...SCROLLER, scrollPaddingLeft: nameWidth }}
+      style={SCROLLER}
     >
       <View style={{ width: nameWidth + width }}>
         <View style={[styles.top, own.stickTop]}>
@@ -104,7 +103,6 @@ const SCROLLER: CSSProperties = {
   overscrollBehavior: "none",
   overflowAnchor: "none",
   scrollbarWidth: "thin",
-  scrollPaddingTop: DATES_HEIGHT,
 };
 
 // React Native's types lack these two CSS values, which react-native-web passes on.

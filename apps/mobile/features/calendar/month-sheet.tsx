@@ -63,7 +63,6 @@ export function MonthSheet({
                 key={month}
                 variant={month === value ? "primary" : "secondary"}
                 label={formatDate(month, "MMM")}
-                aria-label={formatDate(month, "MMMM yyyy")}
                 onPress={() => {
                   onClose();
                   onSelect(month);

@@ -47,13 +47,12 @@ function Bar({
   const { fill, text } = barColors(usePalette(), stay.status);
   const span = spanOf(timeline, stay);
   const body = { left: span.left + INSET, width: span.width - 2 * INSET };
-  const name = stayName(stay);
+  const label = stayName(stay) + (timeLeft ? ` · ${timeLeft}` : "");
   const spoken = [
-    name,
+    label,
     (stay.clientName || stay.reason) && stay.status,
     yachtName,
     format.range(stay),
-    timeLeft,
     stay.overdue && calendarText.paymentOverdue,
   ]
     .filter(Boolean)
@@ -77,18 +76,15 @@ function Bar({
           maxFontSizeMultiplier={MAX_TEXT_SCALE}
           style={[styles.label, { color: text }]}
         >
-          {timeLeft ? `${name} · ${timeLeft}` : name}
+          {label}
         </Text>
       </PinnedLabel>
     </>
   );
   return stay.id ? (
-    <Tappable
-      {...look}
-      hitSlop={{ top: MARGIN, bottom: MARGIN, left: INSET, right: INSET }}
-      onPress={() => router.push(`/bookings/${stay.id}`)}
-    >
+    <Tappable {...look} onPress={() => router.push(`/bookings/${stay.id}`)}>
       {content}
+      <View style={styles.reach} />
     </Tappable>
   ) : (
     <View {...look} accessible role="img">
@@ -100,16 +96,26 @@ function Bar({
 // The slanted ends are border triangles, because Android does not draw a skew.
 const useStyles = themedStyles((colors) => ({
   bar: { position: "absolute", top: MARGIN, height: BAR_HEIGHT },
-  bow: {
+  // The target is the row's full height, and ends exactly at midday.
+  reach: {
     position: "absolute",
-    left: 0.5 - SLANT,
+    top: -MARGIN,
+    bottom: -MARGIN,
+    left: -INSET,
+    right: -INSET,
+  },
+  bow: {
+    pointerEvents: "none",
+    position: "absolute",
+    left: -SLANT,
     borderLeftWidth: SLANT,
     borderLeftColor: "transparent",
     borderBottomWidth: BAR_HEIGHT,
   },
   stern: {
+    pointerEvents: "none",
     position: "absolute",
-    right: 0.5 - SLANT,
+    right: -SLANT,
     borderRightWidth: SLANT,
     borderRightColor: "transparent",
     borderTopWidth: BAR_HEIGHT,

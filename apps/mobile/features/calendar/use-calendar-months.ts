@@ -2,22 +2,16 @@ import { useQueries, type UseQueryResult } from "@tanstack/react-query";
 import type { CalendarRow, RouteReply } from "@yacht-charter/protocol";
 import {
   byStartDate,
-  monthRange,
   type DateRange,
   type PlainMonth,
 } from "@yacht-charter/rules";
 import type { QueryLike } from "@/components/ui";
-import { apiQuery, prefetchApi, type ApiRequest } from "@/lib/api";
+import { apiQuery, monthRequest, prefetchApi } from "@/lib/api";
 import { useScope, type Scope } from "@/lib/session";
 import { monthsOf } from "./timeline";
 
 /** A month's stays by yacht id, each list in date order. */
 export type MonthStays = Partial<Record<string, CalendarRow[]>>;
-
-function monthRequest(month: PlainMonth): ApiRequest<"listBookings"> {
-  const { startDate, endDate } = monthRange(month);
-  return { query: { from: startDate, to: endDate } };
-}
 
 // React Query keeps the identity of each list that did not change, so only that yacht's row redraws.
 function byYacht(reply: RouteReply<"listBookings">): MonthStays {

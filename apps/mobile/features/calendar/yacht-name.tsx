@@ -25,7 +25,8 @@ export const YachtName = memo(function YachtName({
   if (wide) details.push(yacht.base);
   return (
     <Tappable
-      aria-label={calendarText.weeksOf(yacht.name)}
+      testID={`name-${yacht.name}`}
+      accessibilityHint={calendarText.opensWeeks}
       onPress={() => onPress(yacht)}
       style={[styles.cell, { top: row * ROW_HEIGHT }, wide && styles.wide]}
     >

@@ -54,7 +54,7 @@ export function BookingRow({
 
 function Expiry({ at }: { at: Instant }): ReactElement {
   const now = useNow();
-  const when = useFormat().instant(at);
+  const when = useFormat().instant(at, "d MMM, HH:mm");
   return (
     <Text
       variant="caption"

@@ -1,7 +1,7 @@
 import type { Handover } from "@yacht-charter/rules";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { Linking, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import {
   Button,
   Card,
@@ -10,21 +10,13 @@ import {
   KeyValue,
   Pill,
   Row,
-  toast,
 } from "@/components/ui";
+import { dial } from "@/features/booking-detail/contact";
 import { deskText } from "@/lib/strings/desk";
 import { bookingStatusLooks } from "@/lib/strings/labels";
 import { useFormat } from "@/lib/use-format";
 
 const text = deskText.day;
-
-function call(phone: string): void {
-  // "+49 (0) 171…" names a trunk prefix that must not be dialled.
-  const digits = phone.replace(/^(\+\d+\s*)\(0\)/, "$1").replace(/[^\d+]/g, "");
-  Linking.openURL(`tel:${digits}`).catch(() =>
-    toast(text.cannotCall, { failed: true }),
-  );
-}
 
 export function HandoverCard({
   handover,
@@ -38,11 +30,7 @@ export function HandoverCard({
     <Card gap="xs" style={styles.card}>
       <Row
         title={`${handover.yachtName} · ${clientName}`}
-        subtitle={[
-          deskText.guests(handover.guests),
-          handover.skipper ? text.skippered : text.bareboat,
-          format.range(handover),
-        ].join(" · ")}
+        subtitle={`${format.range(handover)}\n${deskText.guests(handover.guests)} · ${handover.skipper ? text.skippered : text.bareboat}`}
         trailing={
           <>
             <Pill
@@ -82,7 +70,7 @@ export function HandoverCard({
             icon="call-outline"
             label={clientPhone}
             aria-label={text.call(clientName, clientPhone)}
-            onPress={() => call(clientPhone)}
+            onPress={() => dial(clientPhone)}
           />
         </Inline>
       )}

@@ -46,11 +46,7 @@ export function SalesTiles({
         }
       />
       {free ? (
-        <Tappable
-          aria-label={weeksText.goToNextFree(format.date(free))}
-          onPress={() => onGoTo(free)}
-          style={styles.fill}
-        >
+        <Tappable onPress={() => onGoTo(free)} style={styles.fill}>
           {nextFree}
         </Tappable>
       ) : (

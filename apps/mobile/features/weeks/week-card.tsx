@@ -65,7 +65,6 @@ export function WeekCard({
 
   return (
     <Target
-      label={whole && `${dates}, ${look.label}, ${whole.text}, ${price}`}
       onPress={whole?.open}
       inView={inView}
       style={[styles.card, !whole && styles.divided]}
@@ -90,7 +89,6 @@ export function WeekCard({
             return (
               <Target
                 key={part.startDate}
-                label={text}
                 onPress={part.open}
                 inView={inView}
                 style={[styles.part, index > 0 && styles.laterPart]}
@@ -106,12 +104,10 @@ export function WeekCard({
 }
 
 function Target({
-  label,
   onPress,
   inView,
   ...props
 }: {
-  label: string | undefined;
   onPress: (() => void) | undefined;
   inView: boolean;
   style: StyleProp<ViewStyle>;
@@ -120,7 +116,7 @@ function Target({
   return onPress ? (
     <Tappable
       {...props}
-      aria-label={label}
+
       tabIndex={inView ? 0 : -1}
       onPress={() => onPress()}
     />

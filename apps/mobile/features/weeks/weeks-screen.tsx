@@ -24,7 +24,7 @@ import { describeYacht } from "@/features/yachts/describe-yacht";
 import { WithYacht } from "@/features/yachts/with-yacht";
 import { useMembership } from "@/lib/session";
 import { calendarText } from "@/lib/strings/calendar";
-import { shortWeekdayName, yachtTypeLabels } from "@/lib/strings/labels";
+import { yachtTypeLabels } from "@/lib/strings/labels";
 import { weeksText } from "@/lib/strings/weeks";
 import { useDateParam } from "@/lib/use-date-param";
 import { useToday } from "@/lib/use-today";
@@ -74,11 +74,7 @@ function YachtWeeks({
   return (
     <Screen
       title={yacht.name}
-      subtitle={[
-        yachtTypeLabels[yacht.type],
-        yacht.base,
-        weeksText.changeover(shortWeekdayName(yacht.changeoverDay)),
-      ].join(" · ")}
+      subtitle={`${yachtTypeLabels[yacht.type]} · ${yacht.base}`}
       onTitlePress={fleet.length > 1 ? () => setSheet("yacht") : undefined}
       updatedAt={dataUpdatedAt}
       actions={

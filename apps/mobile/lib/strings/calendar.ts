@@ -18,7 +18,7 @@ export const calendarText = {
   options: "Options",
   dayList: "Day list",
   inactive: "Inactive",
-  weeksOf: (yacht: string): string => `${yacht}, weekly view`,
+  opensWeeks: "Opens the weekly view",
   free: (yacht: string, range: string): string => `${yacht}, free, ${range}`,
   paymentOverdue: "payment overdue",
   loading: "Loading…",

@@ -12,7 +12,7 @@ export const deskText = {
   timeLeft,
   guests: (count: number): string => countOf(count, "guest"),
   berths: (count: number): string => countOf(count, "berth"),
-  expires: (when: string, left: string): string => `Expires ${when} · ${left}`,
+  expires: (when: string, left: string): string => `${left} · ${when}`,
   via: (agent: string): string => `via ${agent}`,
   search: {
     title: "Bookings",
@@ -45,7 +45,6 @@ export const deskText = {
     balance: "Balance due",
     settled: "Nothing due",
     call: (name: string, phone: string): string => `Call ${name}, ${phone}`,
-    cannotCall: "This device cannot make calls.",
     none: "No departures or returns",
     noneHint: "No charter starts or ends on this day.",
     nextChangeover: (date: string): string => `Go to ${date}`,
