@@ -1,0 +1,151 @@
+import { lane, swipe, tapDay } from "./support/calendar.ts";
+import {
+  button,
+  cutOff,
+  expect,
+  expectAccessible,
+  screenshots,
+  shown,
+  tab,
+  test,
+  textbox,
+} from "./support/index.ts";
+
+const YEAR = new Date().getFullYear() + 1;
+const july = (day) => `${YEAR}-07-${String(day).padStart(2, "0")}`;
+const nights = (from, to) => ({ startDate: july(from), endDate: july(to) });
+const title = (page, name) => page.getByRole("heading", { name });
+
+test("check 1: an empty company is asked for its first yacht, which is kept while it has bookings", async ({
+  operator,
+  openApp,
+}) => {
+  const page = await openApp(operator);
+  await button(page, "Add your first yacht").click();
+  for (const [label, text] of Object.entries({
+    Name: "Aurora",
+    Base: "Split",
+    Berths: "10",
+    Cabins: "4",
+  }))
+    await textbox(page, label).fill(text);
+  await textbox(page, /^Default weekly price/).fill("5600");
+  await button(page, "Save").click();
+  await page.getByTestId("name-Aurora").click();
+
+  await operator.book(
+    (await operator.api.call("listYachts", {})).items[0],
+    nights(3, 10),
+  );
+  await button(page, "Edit yacht").click();
+  await button(page, "Delete yacht").click();
+  await button(page, "Delete").click();
+  await button(page, "Deactivate").click();
+  await expect(page.getByRole("switch", { name: "Active" })).not.toBeChecked();
+});
+
+test("a changeover day is half of each booking, and a tapped day is the same in any zone", async ({
+  operator,
+  openApp,
+}) => {
+  const aurora = await operator.addYacht();
+  await operator.addYacht({ name: "Bonaca" });
+  const confirmed = await operator.book(aurora, nights(3, 10));
+  const option = await operator.book(aurora, {
+    ...nights(10, 17),
+    status: "option",
+    clientName: "Rossi",
+  });
+  for (const timezoneId of ["America/Los_Angeles", "Pacific/Auckland"]) {
+    const page = await openApp(operator, `/?date=${july(7)}`, { timezoneId });
+    await expect(button(page, /^Novak/)).toHaveCSS(
+      "background-color",
+      "rgb(31, 93, 184)",
+    );
+    await expect(button(page, /^Rossi · 3 days left/)).toHaveCSS(
+      "background-color",
+      "rgb(251, 191, 36)",
+    );
+    for (const [half, { id }] of [
+      ["morning", confirmed],
+      ["afternoon", option],
+    ] as const) {
+      await tapDay(page, "Aurora", july(10), half);
+      await expect(page).toHaveURL(new RegExp(id));
+      await button(page, "Back").click();
+    }
+    await tapDay(page, "Bonaca", july(10));
+    await expect(button(page, /^Embark: \w+ 10 Jul/)).toBeVisible();
+  }
+});
+
+test("both calendars follow a finger, and a month that never loaded does not look free", async ({
+  operator,
+  openApp,
+}) => {
+  const aurora = await operator.addYacht();
+  await operator.book(aurora, { ...nights(24, 31), status: "option" });
+  const page = await openApp(operator, `/?date=${july(27)}`);
+  await button(page, /^Novak/).waitFor();
+  await expectAccessible(page);
+  await screenshots(page, "calendar");
+  const name = page.getByTestId("name-Aurora");
+  const pinned = (await name.boundingBox())!;
+  await swipe(page, { x: 370, y: pinned.y + 20 }, { x: -240 });
+  await expect(title(page, `August ${YEAR}`)).toBeVisible();
+  expect(await name.boundingBox()).toEqual(pinned);
+
+  await name.click();
+  const week = button(page, /Free.*Book/).first();
+  const resting = (await week.boundingBox())!;
+  const dates = await button(page, /go to date/).innerText();
+  await expectAccessible(page);
+  await screenshots(page, "weeks");
+  await swipe(page, { x: 330, y: resting.y + 40 }, { x: -220 }, () =>
+    expect
+      .poll(async () => (await week.boundingBox())!.x)
+      .toBeLessThan(resting.x - 100),
+  );
+  await expect(button(page, /go to date/)).not.toHaveText(dates, {
+    useInnerText: true,
+  });
+  await button(page, "Earlier weeks").click();
+  await expect(button(page, /go to date/)).toHaveText(dates, {
+    useInnerText: true,
+  });
+
+  await tab(page, "Calendar").click();
+  await cutOff(page);
+  await title(page, String(YEAR)).last().click();
+  await button(page, "Next year").click();
+  await button(page, "Jun").click();
+  await expect(shown(page, `June ${YEAR + 1} is not loaded`)).toBeVisible();
+  await expect(lane(page, "Aurora").getByRole("button")).toHaveCount(0);
+});
+
+test("five taps and a name lead from the calendar to a saved option", async ({
+  operator,
+  openApp,
+}) => {
+  await operator.addYacht();
+  await operator.addYacht({ name: "Bonaca", berths: 6 });
+  await operator.book(
+    await operator.addYacht({ name: "Calypso" }),
+    nights(8, 15),
+  );
+  const page = await openApp(operator, `/?date=${july(1)}`);
+  await button(page, "Free between…").tap();
+  await button(page, new RegExp(`day 10 July ${YEAR}`)).tap();
+  await button(page, "8 guests").tap();
+  await expect(shown(page, "1 yacht free")).toBeVisible();
+  await button(page, /^Aurora.*€5,600/).tap();
+  await textbox(page, "Client name").fill("Weber");
+  await button(page, "Hold option").tap();
+  await expect(title(page, "Weber")).toBeVisible();
+  const { items } = await operator.api.call("listBookings", {
+    query: { q: "Weber" },
+  });
+  expect(items).toMatchObject([
+    { ...nights(10, 17), yachtName: "Aurora", status: "option", guests: 8 },
+  ]);
+});
