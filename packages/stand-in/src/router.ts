@@ -118,7 +118,10 @@ function replyOf(route: RouteSpec, reply: unknown): Response {
     status,
     headers: {
       "Content-Type": route.download,
-      "Content-Disposition": `attachment; filename="${fileName}"`,
+      // A feed is subscribed to, not saved.
+      ...(route.access !== "open" && {
+        "Content-Disposition": `attachment; filename="${fileName}"`,
+      }),
     },
   });
 }

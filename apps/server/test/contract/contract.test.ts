@@ -5,6 +5,7 @@ import { agentStories } from "./agent-stories.ts";
 import { serverBackend, standInBackend } from "./backends.ts";
 import { bookingStories } from "./booking-stories.ts";
 import { moneyStories } from "./money-stories.ts";
+import { transferStories } from "./transfer-stories.ts";
 import { Visit } from "./visit.ts";
 
 const server = useServer();
@@ -13,6 +14,7 @@ const stories = Object.entries({
   ...bookingStories,
   ...moneyStories,
   ...agentStories,
+  ...transferStories,
 });
 
 // Each story must hold on both backends, and they must also agree on all that it does not assert.
