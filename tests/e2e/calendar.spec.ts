@@ -114,6 +114,15 @@ test("both calendars follow a finger, and a month that never loaded does not loo
     useInnerText: true,
   });
 
+  // A mouse drag turns the page too, and does not open the week under it.
+  await week.hover();
+  await page.mouse.down();
+  await page.mouse.move(20, resting.y + 40, { steps: 10 });
+  await page.mouse.up();
+  await expect(button(page, /go to date/)).not.toHaveText(dates, {
+    useInnerText: true,
+  });
+
   await tab(page, "Calendar").click();
   await cutOff(page);
   await title(page, String(YEAR)).last().click();
@@ -121,6 +130,31 @@ test("both calendars follow a finger, and a month that never loaded does not loo
   await button(page, "Jun").click();
   await expect(shown(page, `June ${YEAR + 1} is not loaded`)).toBeVisible();
   await expect(lane(page, "Aurora").getByRole("button")).toHaveCount(0);
+});
+
+test("seasons are entered once, then copied to next year and to another yacht", async ({
+  operator,
+  openApp,
+}) => {
+  const aurora = await operator.addYacht();
+  const bonaca = await operator.addYacht({ name: "Bonaca", weeklyPrice: 2800 });
+  const page = await openApp(operator, `/yachts/${aurora.id}/prices`);
+  await button(page, "Add season").click();
+  await textbox(page, "Name").fill("High");
+  await textbox(page, /^Weekly price/).fill("7000");
+  await button(page, "Save").click();
+  await button(page, /^Copy to \d{4}$/).click();
+  await button(page, "Copy").click();
+  await expect(button(page, /^High/)).toHaveCount(2);
+  await button(page, "Copy to other yachts").first().click();
+  await button(page, "Select all").click();
+  await expectAccessible(page);
+  await button(page, "Copy to 1 yacht").click();
+  await expect(shown(page, "Seasons copied to 1 yacht")).toBeVisible();
+  const { seasons } = await operator.api.call("getYacht", {
+    params: { id: bonaca.id },
+  });
+  expect(seasons).toMatchObject([{ name: "High", weeklyPrice: 3500 }]);
 });
 
 test("five taps and a name lead from the calendar to a saved option", async ({

@@ -19,7 +19,8 @@ export interface SwipePagerProps {
   /** Any whole number: the pages have no end. */
   page: number;
   onPageChange: (page: number) => void;
-  renderPage: (page: number) => ReactElement;
+  /** A page is inactive while it waits beside the screen or is dragged. */
+  renderPage: (page: number, active: boolean) => ReactElement;
 }
 
 /** Pages side by side that follow the finger. Both neighbours are drawn, and so loaded, ahead. */
@@ -29,6 +30,9 @@ export function SwipePager({
   renderPage,
 }: SwipePagerProps): ReactElement {
   const [width, setWidth] = useState(0);
+  const [dragging, setDragging] = useState(false);
+  // A browser ends a mouse drag with a click, which must find the page still inactive.
+  const release = (): void => void setTimeout(() => setDragging(false));
   const position = useSharedValue(page);
   const grabbedAt = useSharedValue(page);
   useEffect(() => position.set(withTiming(page, SLIDE)), [page, position]);
@@ -38,7 +42,10 @@ export function SwipePager({
     .enabled(width > 0)
     .activeOffsetX([-DRAG_FROM, DRAG_FROM])
     .failOffsetY([-DRAG_FROM, DRAG_FROM])
-    .onStart(() => grabbedAt.set(position.get()))
+    .onStart(() => {
+      grabbedAt.set(position.get());
+      scheduleOnRN(setDragging, true);
+    })
     .onUpdate(({ translationX }) =>
       position.set(grabbedAt.get() - translationX / width),
     )
@@ -47,6 +54,7 @@ export function SwipePager({
       const turn =
         completed && Math.abs(pulled) > TURN_AT ? Math.sign(pulled) : 0;
       position.set(withTiming(page + turn, SLIDE));
+      scheduleOnRN(release);
       if (turn !== 0) scheduleOnRN(onPageChange, page + turn);
     });
   const slid = useAnimatedStyle(() => ({
@@ -72,7 +80,7 @@ export function SwipePager({
                 { left: `${100 * index}%` },
               ]}
             >
-              {renderPage(index)}
+              {renderPage(index, index === page && !dragging)}
             </View>
           ))}
         </Animated.View>

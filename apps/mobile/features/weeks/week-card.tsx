@@ -22,8 +22,8 @@ export interface WeekCardProps {
   format: Format;
   /** "Book", or "Request" for an agent. */
   bookLabel: string;
-  /** False on a page that waits beside the screen. */
-  inView: boolean;
+  /** False on a page that waits beside the screen or is dragged. */
+  active: boolean;
 }
 
 /** A week of one part is one target. A divided week has a line to tap for each part. */
@@ -33,7 +33,7 @@ export function WeekCard({
   today,
   format,
   bookLabel,
-  inView,
+  active,
 }: WeekCardProps): ReactElement {
   const styles = useStyles();
   const look = weekLook(week);
@@ -66,7 +66,7 @@ export function WeekCard({
   return (
     <Target
       onPress={whole?.open}
-      inView={inView}
+      active={active}
       style={[styles.card, !whole && styles.divided]}
     >
       <Inline wrap>
@@ -90,7 +90,7 @@ export function WeekCard({
               <Target
                 key={part.startDate}
                 onPress={part.open}
-                inView={inView}
+                active={active}
                 style={[styles.part, index > 0 && styles.laterPart]}
               >
                 {line(part, text)}
@@ -105,11 +105,11 @@ export function WeekCard({
 
 function Target({
   onPress,
-  inView,
+  active,
   ...props
 }: {
   onPress: (() => void) | undefined;
-  inView: boolean;
+  active: boolean;
   style: StyleProp<ViewStyle>;
   children: ReactNode;
 }): ReactElement {
@@ -117,8 +117,8 @@ function Target({
     <Tappable
       {...props}
 
-      tabIndex={inView ? 0 : -1}
-      onPress={() => onPress()}
+      tabIndex={active ? 0 : -1}
+      onPress={() => active && onPress()}
     />
   ) : (
     <View {...props} />

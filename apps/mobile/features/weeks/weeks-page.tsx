@@ -18,13 +18,13 @@ const DAYS = [0, 1, 2, 3, 4, 5, 6];
 interface WeeksPageProps {
   yacht: Yacht;
   from: PlainDate;
-  inView: boolean;
+  active: boolean;
 }
 
 export const WeeksPage = memo(function WeeksPage({
   yacht,
   from,
-  inView,
+  active,
 }: WeeksPageProps) {
   const weeks = useWeeks(yacht, from);
   const format = useFormat();
@@ -32,7 +32,7 @@ export const WeeksPage = memo(function WeeksPage({
   const booking = useBookingStarter();
   const agent = useMembership().role === "agent";
   // A hidden page must hold nothing to focus on, such as the button to try again.
-  if (!weeks.data && !inView) return null;
+  if (!weeks.data && !active) return null;
   return (
     <View style={styles.page}>
       <View aria-hidden style={styles.weekdays}>
@@ -58,7 +58,7 @@ export const WeeksPage = memo(function WeeksPage({
               today={today}
               format={format}
               bookLabel={agent ? weeksText.request : weeksText.book}
-              inView={inView}
+              active={active}
             />
           ))
         }

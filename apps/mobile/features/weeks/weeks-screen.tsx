@@ -136,12 +136,8 @@ function YachtWeeks({
         <SwipePager
           page={page}
           onPageChange={turnTo}
-          renderPage={(index) => (
-            <WeeksPage
-              yacht={yacht}
-              from={dateOf(index)}
-              inView={index === page}
-            />
+          renderPage={(index, active) => (
+            <WeeksPage yacht={yacht} from={dateOf(index)} active={active} />
           )}
         />
       </View>
