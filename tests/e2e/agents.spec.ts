@@ -148,11 +148,11 @@ test("an agent with two operators finds a week, requests it and checks their com
   await screenshots(page, "fleets");
   await expectAccessible(page);
   await button(page, /^Aurora/).click();
-  await expect(button(page, /, Free, .*€5,600$/).first()).toBeVisible();
+  await expect(button(page, /Free.*Request.*€5,600$/).first()).toBeVisible();
   await tab(page, "Fleets").click();
   await button(page, /^Bonaca.*£4,000/).click();
   await expect(page).toHaveURL(/\/yachts\/[\w-]+$/);
-  await button(page, /, Free, .*£4,000$/)
+  await button(page, /Free.*Request.*£4,000$/)
     .nth(2)
     .click();
   await textbox(page, "Client name").fill("Rossi");

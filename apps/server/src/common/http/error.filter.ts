@@ -8,7 +8,6 @@ import { errorReply, statusOf } from "@yacht-charter/protocol";
 import { Refusal } from "@yacht-charter/rules";
 import type { Response } from "express";
 import { sqlStateOf } from "../database/sql.ts";
-import { logger } from "../logger.ts";
 
 const FOREIGN_KEY_VIOLATION = "23503";
 const EXCLUSION_VIOLATION = "23P01";
@@ -19,12 +18,8 @@ export class ErrorFilter implements ExceptionFilter {
   catch(error: unknown, host: ArgumentsHost): void {
     const response = host.switchToHttp().getResponse<Response>();
     const refusal = asRefusal(error);
-    // A database error's other fields can quote the row, and so client data.
-    if (refusal.code === "internal")
-      logger.error(
-        { stack: error instanceof Error ? error.stack : undefined },
-        "Request failed",
-      );
+    // The request log prints it, with the request's id and without row data.
+    if (statusOf(refusal.code) >= 500) response.locals.failure = error;
     if (response.headersSent) response.destroy();
     else
       response

@@ -1,0 +1,36 @@
+import { existsSync } from "node:fs";
+import { rename, rm } from "node:fs/promises";
+import { seedCompany } from "../sample/seed.ts";
+
+const DATA_DIR = "./data-demo";
+const OWNER = "owner@example.com";
+
+if (!existsSync(DATA_DIR)) {
+  console.log("Inventing a sample fleet");
+  // Seeded aside, so that an interrupted start leaves no half-filled demo.
+  const unfinished = `${DATA_DIR}-unfinished`;
+  await rm(unfinished, { recursive: true, force: true });
+  await seedCompany(
+    { DATA_DIR: unfinished },
+    {
+      ownerEmail: OWNER,
+      yachts: 12,
+      bases: 2,
+      agents: 4,
+      weeksBack: 22,
+      weeksAhead: 32,
+      percentTaken: () => 58,
+    },
+  );
+  await rename(unfinished, DATA_DIR);
+}
+
+// Blank, not absent, so that a .env file cannot point the demo at a real database or mail server.
+Object.assign(process.env, { DATA_DIR, DATABASE_URL: "", SMTP_URL: "" });
+await import("../../bin/yacht-charter.js");
+console.log(
+  `The company and its clients are invented. Delete ${DATA_DIR} to start afresh.`,
+);
+console.log(
+  `Sign in as ${OWNER} for the operator, or as agent@example.com for an agent.\n`,
+);
