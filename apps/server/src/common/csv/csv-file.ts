@@ -10,7 +10,7 @@ export function csvFile(fileName: string, csv: Readable): StreamableFile {
     type: `${CSV_TYPE}; charset=utf-8`,
     disposition: `attachment; filename="${fileName}"`,
   }).setErrorHandler((error, response) => {
-    logger.error({ stack: error.stack }, "A download failed");
+    logger.error({ err: error }, "A download failed");
     // Nest would end the reply normally, and half a file would pass for a whole one.
     (response as unknown as ServerResponse).destroy();
   });

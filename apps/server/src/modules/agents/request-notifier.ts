@@ -34,7 +34,7 @@ export class RequestNotifier {
     ledgers.on("saved", (change, occasion) =>
       this.notify(change, occasion).catch((error: Error) => {
         if (!(error instanceof Refusal))
-          logger.error({ stack: error.stack }, "A request's mail failed");
+          logger.error({ err: error }, "A request's mail failed");
       }),
     );
   }

@@ -10,7 +10,6 @@ import {
   found,
   Refusal,
   requestOption,
-  type AgentLink,
   type Ledger,
 } from "@yacht-charter/rules";
 import { compact, uniq, zip } from "es-toolkit";
@@ -103,7 +102,8 @@ export class BookFlow {
     }: Request): string | null | undefined => agentLinkId ?? input.agentLinkId;
     // These go out together and run in this order: the locks first, then the reads that they protect.
     const [agents, yachts, stays, openOptions] = await Promise.all([
-      this.lockAgents(write, uniq(compact(requests.map(agentIdOf)))),
+      // This lock keeps an agent's parallel requests within their limit of open options.
+      this.agentLinks.lockAll(write, uniq(compact(requests.map(agentIdOf)))),
       this.yachts.lockAll(
         write,
         inputs.map(({ yachtId }) => yachtId),
@@ -140,19 +140,5 @@ export class BookFlow {
         return ledger;
       }),
     );
-  }
-
-  /** The lock keeps an agent's parallel requests within their limit of open options. */
-  private async lockAgents(
-    write: Write,
-    agentLinkIds: string[],
-  ): Promise<AgentLink[]> {
-    const locked = agentLinkIds.sort().map((id) =>
-      this.agentLinks.lock(write, id).catch((error: unknown) => {
-        if (error instanceof Refusal && error.code === "not_found") return null;
-        throw error;
-      }),
-    );
-    return compact(await Promise.all(locked));
   }
 }
