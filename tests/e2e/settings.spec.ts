@@ -53,7 +53,7 @@ test("an owner fills in company details and numbering, and the next invoice carr
   await textbox(page, "Next number").fill("41");
   await page.getByRole("switch", { name: "Restart each year" }).click();
   await expect(shown(page, /^SPL-\d{4}-0041$/)).toBeVisible();
-  await expect(shown(page, /it is SPL-\d{4}-0001/)).toBeVisible();
+  await expect(shown(page, /Then SPL-\d{4}-0001/)).toBeVisible();
   await inspect(page, "numbering");
   await button(page, "Save").click();
   await agree(page, "Raise number");
