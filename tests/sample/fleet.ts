@@ -132,7 +132,6 @@ export function sampleYacht(
   };
 }
 
-/** Invited, so that signing in with the address accepts. */
 export function sampleAgent(index: number, occasion: Occasion): AgentLink {
   const name = AGENT_NAMES[index] ?? `Agency ${index + 1}`;
   const email = `agent${index === 0 ? "" : index + 1}@example.com`;

@@ -23,6 +23,7 @@ import {
 } from "../../apps/server/src/common/database/tables.ts";
 import { readSettings } from "../../apps/server/src/common/settings.ts";
 import type { Write } from "../../apps/server/src/common/writes/company-writes.ts";
+import { SignInRepository } from "../../apps/server/src/modules/accounts/sign-in.repository.ts";
 import { CompaniesRepository } from "../../apps/server/src/modules/companies/companies.repository.ts";
 import { LedgersRepository } from "../../apps/server/src/modules/ledgers/ledgers.repository.ts";
 import { Dice } from "./dice.ts";
@@ -85,6 +86,7 @@ export async function seedCompany(
   );
   const agents = Array.from({ length: plan.agents }, (_, index) => ({
     ...sampleAgent(index, occasion),
+    status: "active" as const,
     createdAt: `${addDays(today, -7 * plan.weeksBack - 300)}T08:00:00.000Z`,
   }));
 
@@ -142,15 +144,13 @@ export async function seedCompany(
     database.transaction(async (sql) =>
       work({ sql, companyId: company.id, occasion } as Write),
     );
+  const users = new SignInRepository(database);
+  const owner = await users.findOrCreateUser(plan.ownerEmail, now);
+  for (const agent of agents)
+    agent.agentUserId = (await users.findOrCreateUser(agent.email, now)).userId;
   await inTransaction((write) => {
     const companies = new CompaniesRepository();
-    const userId = newId();
-    void write.sql.defer("INSERT INTO users VALUES ($1, $2, $3)", [
-      userId,
-      plan.ownerEmail,
-      now,
-    ]);
-    companies.create(write, company, { userId, email: plan.ownerEmail });
+    companies.create(write, company, owner);
     companies.saveCounters(write, counters);
     yachtsTable.insert(write.sql, yachts);
     agentLinksTable.insert(write.sql, agents);

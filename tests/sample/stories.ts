@@ -144,9 +144,8 @@ export function storyOf(stay: DateRange, setting: Setting): Step[] {
     ? [open(bookedOn, option), { on: after(1), apply: confirmOption }]
     : [open(bookedOn, { ...terms, status: "confirmed" })];
   // Old debts were collected long ago; a few recent clients are late.
-  const isLate = (): boolean =>
-    daysAhead > -20 && dice.percent(daysAhead < 40 ? 15 : 2);
-  if (!isLate()) {
+  const isLate = (): boolean => daysAhead > 0 && dice.percent(15);
+  if (daysBetween(bookedOn, today) > 30 || !dice.percent(15)) {
     steps.push(
       { on: after(3 + dice.below(5)), apply: payNewest(100) },
       { on: beforeStart(40), apply: invoiceBalance },
