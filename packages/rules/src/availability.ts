@@ -6,6 +6,7 @@ import {
   type DateRange,
   type PlainDate,
 } from "./dates.ts";
+import { suits } from "./desk/fleet-filter.ts";
 import { formatRange } from "./format.ts";
 import type { Money } from "./money.ts";
 import { listPrice } from "./pricing.ts";
@@ -98,15 +99,13 @@ export function freeYachts(
   const taken = new Set(
     stays.filter((stay) => overlaps(stay, enquiry)).map((stay) => stay.yachtId),
   );
-  const base = enquiry.base?.toLowerCase();
   return yachts
     .filter(
       (yacht) =>
         yacht.active &&
         !taken.has(yacht.id) &&
         yacht.berths >= (enquiry.guests ?? 1) &&
-        (!enquiry.type || yacht.type === enquiry.type) &&
-        (!base || yacht.base.toLowerCase() === base),
+        suits(yacht, enquiry),
     )
     .map((yacht) => ({ yachtId: yacht.id, price: listPrice(yacht, enquiry) }))
     .sort((a, b) => a.price - b.price);

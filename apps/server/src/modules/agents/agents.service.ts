@@ -11,7 +11,6 @@ import {
 } from "@yacht-charter/rules";
 import type { Caller } from "../../common/access/caller.ts";
 import { Database } from "../../common/database/database.ts";
-import { Mailer } from "../../common/mail/mailer.ts";
 import { CompanyWrites } from "../../common/writes/company-writes.ts";
 import { InvitationsService } from "../invitations/invitations.service.ts";
 import { AgentLinksRepository } from "./agent-links.repository.ts";
@@ -23,7 +22,6 @@ export class AgentsService {
     private readonly invitations: InvitationsService,
     private readonly writes: CompanyWrites,
     private readonly database: Database,
-    private readonly mailer: Mailer,
   ) {}
 
   /** Any link for an operator, and only their own for an agent. */
@@ -45,9 +43,8 @@ export class AgentsService {
       write.announce(...agentAnnouncements(invited));
       return invited;
     });
-    const sent = await this.invitations.send(caller, link.email, "agent");
-    const unsent = this.mailer.isConfigured ? "failed" : "terminal";
-    return { ...link, delivery: sent ? "email" : unsent };
+    const delivery = await this.invitations.send(caller, link.email, "agent");
+    return { ...link, delivery };
   }
 
   update(

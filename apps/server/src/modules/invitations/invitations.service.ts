@@ -35,12 +35,18 @@ export class InvitationsService {
     private readonly clock: Clock,
   ) {}
 
-  /** Call it after the commit. False means that no mail went out; the invitation stands all the same. */
-  async send({ company }: Caller, email: string, role: Role): Promise<boolean> {
+  /** Call it after the commit. The invitation stands however the link was delivered, or if it was not. */
+  async send(
+    { company }: Caller,
+    email: string,
+    role: Role,
+  ): Promise<"email" | "terminal" | "failed"> {
     const path = `invitation?email=${encodeURIComponent(email)}`;
     const webLink = `${publicUrl(this.settings)}/app/${path}`;
-    if (!this.mailer.isConfigured)
+    if (!this.mailer.isConfigured) {
       console.log(`Invitation link for ${email}: ${webLink}`);
+      return "terminal";
+    }
     try {
       await this.mailer.sendFor(company, {
         to: email,
@@ -51,9 +57,9 @@ export class InvitationsService {
           `In the app: yachtcharter://${path}`,
         ].join("\n\n"),
       });
-      return true;
+      return "email";
     } catch (error) {
-      if (error instanceof Refusal) return false;
+      if (error instanceof Refusal) return "failed";
       throw error;
     }
   }

@@ -16,7 +16,6 @@ import {
 } from "@yacht-charter/rules";
 import type { Caller, SignedIn } from "../../common/access/caller.ts";
 import { Database } from "../../common/database/database.ts";
-import { Mailer } from "../../common/mail/mailer.ts";
 import {
   CompanyWrites,
   type Actor,
@@ -34,7 +33,6 @@ export class MembersService {
     private readonly members: MembersRepository,
     private readonly companies: CompaniesRepository,
     private readonly invitations: InvitationsService,
-    private readonly mailer: Mailer,
     private readonly database: Database,
     private readonly writes: CompanyWrites,
   ) {}
@@ -52,9 +50,12 @@ export class MembersService {
       this.members.save(write, invited);
       return invited;
     });
-    const sent = await this.invitations.send(caller, member.email, member.role);
-    const unsent = this.mailer.isConfigured ? "failed" : "terminal";
-    return { ...member, delivery: sent ? "email" : unsent };
+    const delivery = await this.invitations.send(
+      caller,
+      member.email,
+      member.role,
+    );
+    return { ...member, delivery };
   }
 
   changeRole(caller: Caller, id: string, role: MemberRole): Promise<Member> {
