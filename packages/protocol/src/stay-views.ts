@@ -111,9 +111,6 @@ export function checkFree(
   { booking, yacht }: Ledger,
   others: readonly YachtStaySource[],
 ): void {
-  const clash = findClash(
-    others.map((other) => yachtStay(viewer, other)),
-    booking,
-  );
-  if (clash) throw clashRefusal(yacht, clash);
+  const clash = findClash(others, booking);
+  if (clash) throw clashRefusal(yacht, yachtStay(viewer, clash));
 }

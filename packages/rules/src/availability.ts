@@ -48,7 +48,7 @@ export function anonymousStay({
 }
 
 /** The first stay in the way. Give `id` to let a booking overlap its own old dates. */
-export function findClash<S extends Stay>(
+export function findClash<S extends Omit<Stay, "status">>(
   stays: readonly S[],
   wanted: DateRange & { yachtId: string; id?: string },
 ): S | undefined {
