@@ -41,10 +41,11 @@ export function sqlStateOf(error: unknown): string | undefined {
     : undefined;
 }
 
-/** A lost connection, a restart or a lack of resources becomes a 503. */
+/** A lost connection, a restart, a lack of resources or a fault inside the database becomes a 503. */
 export function rethrowOutage(error: unknown): never {
   const state = sqlStateOf(error);
-  if (state !== undefined && !/^(08|25P03|53|57|58)/.test(state)) throw error;
+  if (state !== undefined && !/^(08|25P03|53|57|58|XX)/.test(state))
+    throw error;
   const refusal = new Refusal(
     "unavailable",
     "The database is not available. Try again shortly.",
