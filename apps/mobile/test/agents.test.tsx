@@ -1,5 +1,6 @@
 import { expect, jest, test } from "@jest/globals";
 import {
+  addYacht,
   device,
   fill,
   launchApp,
@@ -16,16 +17,7 @@ async function agency() {
   jest.useFakeTimers({ now: new Date(NOW) });
   const standIn = new StandIn();
   const owner = await standIn.operator();
-  const yacht = await owner.api.call("createYacht", {
-    body: {
-      name: "Aurora",
-      type: "catamaran",
-      base: "Split",
-      berths: 10,
-      cabins: 4,
-      weeklyPrice: 5600,
-    },
-  });
+  const yacht = await addYacht(owner);
   const agent = await standIn.agent(owner, { defaultCommissionPct: 10 });
   const book = (day, clientName, basePrice, agentLinkId = agent.agentLinkId) =>
     owner.api.call("createBooking", {

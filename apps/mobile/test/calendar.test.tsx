@@ -1,6 +1,7 @@
 import { expect, jest, test } from "@jest/globals";
 import { act, fireEvent } from "@testing-library/react-native";
 import {
+  addYacht,
   launchApp,
   pass,
   screen,
@@ -16,16 +17,7 @@ test("the fleet calendar and the weekly view show a booking, book a free day, an
   const standIn = new StandIn();
   standIn.setNow(NOW);
   const owner = await standIn.operator();
-  const yacht = await owner.api.call("createYacht", {
-    body: {
-      name: "Aurora",
-      type: "catamaran",
-      base: "Split",
-      berths: 10,
-      cabins: 4,
-      weeklyPrice: 5600,
-    },
-  });
+  const yacht = await addYacht(owner);
   await owner.api.call("createBooking", {
     body: {
       yachtId: yacht.id,

@@ -1,5 +1,6 @@
 import { expect, test } from "@jest/globals";
 import {
+  addYacht,
   device,
   fill,
   launchApp,
@@ -14,16 +15,7 @@ import {
 async function booked() {
   const standIn = new StandIn();
   const owner = await standIn.operator();
-  const yacht = await owner.api.call("createYacht", {
-    body: {
-      name: "Aurora",
-      type: "catamaran",
-      base: "Split",
-      berths: 10,
-      cabins: 4,
-      weeklyPrice: 9000,
-    },
-  });
+  const yacht = await addYacht(owner, { weeklyPrice: 9000 });
   const { id } = await owner.api.call("createBooking", {
     body: {
       yachtId: yacht.id,

@@ -72,6 +72,9 @@ export function countOf(count: number, one: string, many = `${one}s`): string {
   return `${count} ${count === 1 ? one : many}`;
 }
 
+/** Alphabetical, with "Aurora 2" before "Aurora 10". */
+export const compareNames = new Intl.Collator("en", { numeric: true }).compare;
+
 /** Text as search compares it: without case, accents or extra spaces. */
 export function foldText(text: string): string {
   const unmarked = text

@@ -1,5 +1,5 @@
 import type { PlainDate } from "./dates.ts";
-import { foldText } from "./format.ts";
+import { compareNames, foldText } from "./format.ts";
 import type { Booking } from "./records/booking.ts";
 import type { Role } from "./records/company.ts";
 import type { Yacht } from "./records/yacht.ts";
@@ -25,13 +25,11 @@ export function checkVisibleTo(viewer: Viewer, booking: Booking): void {
   found(maySee(viewer, booking) ? booking : null, "booking");
 }
 
-const byName = new Intl.Collator("en", { numeric: true });
-
 /** By name. Nobody sees deleted yachts, and agents see only active ones. */
 export function fleetSeenBy(role: Role, yachts: readonly Yacht[]): Yacht[] {
   return yachts
     .filter((yacht) => !yacht.deleted && (yacht.active || role !== "agent"))
-    .sort((a, b) => byName.compare(a.name, b.name));
+    .sort((a, b) => compareNames(a.name, b.name));
 }
 
 /** What a search for a booking looks in. An agent searches it too, so it holds only what they may see. */

@@ -1,4 +1,8 @@
-import { field, type BookingDetail } from "@yacht-charter/protocol";
+import {
+  DEFAULT_CHANGEOVER_DAY,
+  field,
+  type BookingDetail,
+} from "@yacht-charter/protocol";
 import {
   clientDetailsSchema,
   extraFromCatalog,
@@ -17,7 +21,6 @@ import {
 import * as z from "zod";
 import { steps, type BookingValues } from "./form-values";
 
-const SATURDAY = 6;
 const GUESTS_BEFORE_A_YACHT = 2;
 
 const optional = <Schema extends z.ZodType>(schema: Schema) =>
@@ -86,7 +89,7 @@ export function startingValues(
       ? repeatedDates(original, today)
       : linkedDates(
           link,
-          nextChangeover(today, yacht?.changeoverDay ?? SATURDAY),
+          nextChangeover(today, yacht?.changeoverDay ?? DEFAULT_CHANGEOVER_DAY),
         );
   const guests = link.guests ?? GUESTS_BEFORE_A_YACHT;
 

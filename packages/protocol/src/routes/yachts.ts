@@ -4,7 +4,8 @@ import * as field from "../fields.ts";
 import { limits } from "../limits.ts";
 import { EVERY_ROLE, OPERATORS, type RouteSpec } from "../route.ts";
 
-const SATURDAY = 6;
+/** Saturday. */
+export const DEFAULT_CHANGEOVER_DAY = 6;
 
 const yachtFields = z.object({
   name: field.requiredLine,
@@ -18,7 +19,9 @@ const yachtFields = z.object({
 });
 
 export const yachtInput = yachtFields.extend({
-  changeoverDay: yachtFields.shape.changeoverDay.default(SATURDAY),
+  changeoverDay: yachtFields.shape.changeoverDay.default(
+    DEFAULT_CHANGEOVER_DAY,
+  ),
   active: field.flag.default(true),
 });
 

@@ -1,4 +1,5 @@
 import * as z from "zod";
+import { compareNames } from "../format.ts";
 import { agentNameOf } from "../ledger/terms.ts";
 import { subtract, sum, type Money } from "../money.ts";
 import { agentLinkSchema, type AgentLink } from "../records/agent.ts";
@@ -30,9 +31,8 @@ export interface SellerTally {
   allTimePaidOut: Money;
 }
 
-const alphabet = new Intl.Collator("en", { numeric: true });
 const byName = (a: AgentLink, b: AgentLink): number =>
-  alphabet.compare(agentNameOf(a), agentNameOf(b));
+  compareNames(agentNameOf(a), agentNameOf(b));
 
 export const agentOrders = [
   "bookedValue",

@@ -1,5 +1,6 @@
 import * as z from "zod";
 import type { PlainDate } from "../dates.ts";
+import { compareNames } from "../format.ts";
 import { bookingSchema } from "../records/booking.ts";
 
 const shownFields = bookingSchema.pick({
@@ -41,8 +42,6 @@ export type HandoverSource = z.infer<typeof handoverSourceSchema> & {
   yachtBase: string;
 };
 
-const inOrder = new Intl.Collator("en", { numeric: true }).compare;
-
 /** A day's departures and returns, by port and then by time. Blocks and cancelled bookings are neither. */
 export function handoversOn(
   date: PlainDate,
@@ -67,9 +66,9 @@ export function handoversOn(
     })
     .sort(
       (a, b) =>
-        inOrder(a.port, b.port) ||
-        inOrder(a.time, b.time) ||
-        inOrder(a.yachtName, b.yachtName) ||
-        inOrder(b.kind, a.kind),
+        compareNames(a.port, b.port) ||
+        compareNames(a.time, b.time) ||
+        compareNames(a.yachtName, b.yachtName) ||
+        compareNames(b.kind, a.kind),
     );
 }

@@ -65,7 +65,6 @@ export const yachtColumns = {
   changeoverDay: optional(weekday, "changeover day", "changeover"),
   weeklyPrice: required(amount, "weekly price", "price per week", "price"),
 } satisfies Columns;
-export type YachtRow = ValuesOf<typeof yachtColumns>;
 
 export const bookingColumns = {
   yacht: required(text, "yacht", "yacht name", "boat"),

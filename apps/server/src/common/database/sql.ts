@@ -35,6 +35,8 @@ export function statement(text: string, values?: unknown[]): pg.QueryConfig {
   return { name, text, values, types };
 }
 
+export const EXCLUSION_VIOLATION = "23P01";
+
 export function sqlStateOf(error: unknown): string | undefined {
   return error instanceof Error && "severity" in error && "code" in error
     ? String(error.code)

@@ -7,10 +7,9 @@ import {
 import { errorReply, statusOf } from "@yacht-charter/protocol";
 import { Refusal } from "@yacht-charter/rules";
 import type { Response } from "express";
-import { sqlStateOf } from "../database/sql.ts";
+import { EXCLUSION_VIOLATION, sqlStateOf } from "../database/sql.ts";
 
 const FOREIGN_KEY_VIOLATION = "23503";
-const EXCLUSION_VIOLATION = "23P01";
 
 /** Gives every failure the API's one error shape. */
 @Catch()

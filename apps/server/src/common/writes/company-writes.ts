@@ -1,5 +1,5 @@
 import { Injectable } from "@nestjs/common";
-import { alreadySaved, type Announcement } from "@yacht-charter/protocol";
+import type { Announcement } from "@yacht-charter/protocol";
 import {
   dateIn,
   newest,
@@ -14,7 +14,7 @@ import { Clock } from "../clock.ts";
 import { Database } from "../database/database.ts";
 import type { Transaction } from "../database/transaction.ts";
 import { ChangeFeed } from "./change-feed.ts";
-import { earlierReplies, storeReplies } from "./idempotency.ts";
+import { earlierReplies, replayed, storeReplies } from "./idempotency.ts";
 import { replyOf, type Outcome } from "./outcome.ts";
 
 /** A caller, or the scheduler. */
@@ -92,13 +92,9 @@ export class CompanyWrites {
         );
         const outcomes = new Map<Request, Outcome<Reply>>();
         for (const request of requests) {
-          const saved = request.keyed && earlier.get(request.keyed.scope);
-          if (!saved) continue;
-          const isRepeat = saved.fingerprint === request.keyed?.fingerprint;
-          outcomes.set(
-            request,
-            isRepeat ? (saved.reply as Reply) : alreadySaved(saved.reply),
-          );
+          const { keyed } = request;
+          const saved = keyed && earlier.get(keyed.scope);
+          if (saved) outcomes.set(request, replayed<Reply>(saved, keyed));
         }
         const fresh = requests.filter((request) => !outcomes.has(request));
         if (fresh.length === 0) return { outcomes };

@@ -1,7 +1,9 @@
+import { alreadySaved } from "@yacht-charter/protocol";
 import type { Instant } from "@yacht-charter/rules";
 import type { KeyedRequest } from "../access/caller.ts";
 import { Table } from "../database/table.ts";
 import type { Transaction } from "../database/transaction.ts";
+import type { Outcome } from "./outcome.ts";
 
 interface StoredReply extends KeyedRequest {
   companyId: string;
@@ -50,6 +52,16 @@ export async function earlierReplies(
       { fingerprint, reply: JSON.parse(reply) },
     ]),
   );
+}
+
+/** A repeat gets the earlier reply. Another request under the same key is refused. */
+export function replayed<Reply>(
+  earlier: EarlierReply,
+  { fingerprint }: KeyedRequest,
+): Outcome<Reply> {
+  return earlier.fingerprint === fingerprint
+    ? (earlier.reply as Reply)
+    : alreadySaved(earlier.reply);
 }
 
 export function storeReplies(

@@ -1,10 +1,11 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import { Injectable } from "@nestjs/common";
-import { alreadySaved, EMAIL_NOT_SENT } from "@yacht-charter/protocol";
+import { EMAIL_NOT_SENT } from "@yacht-charter/protocol";
 import { Refusal } from "@yacht-charter/rules";
 import type { Caller, KeyedRequest } from "../../common/access/caller.ts";
 import { Database } from "../../common/database/database.ts";
-import { earlierReplies } from "../../common/writes/idempotency.ts";
+import { earlierReplies, replayed } from "../../common/writes/idempotency.ts";
+import { replyOf } from "../../common/writes/outcome.ts";
 
 const LOOK_AGAIN_MS = 200;
 const MOST_LOOKS = 25;
@@ -43,8 +44,7 @@ export class MailClaims {
     return this.database.transaction(async (sql) => {
       const replies = await earlierReplies(sql, companyId, [keyed]);
       const earlier = replies.get(keyed.scope);
-      if (earlier?.fingerprint === keyed.fingerprint) return earlier;
-      if (earlier) throw alreadySaved(earlier.reply);
+      if (earlier) return { reply: replyOf(replayed(earlier, keyed)) };
       const claimed = await sql.row(
         `INSERT INTO mail_claims VALUES ($1, $2, now() + interval '1 minute')
          ON CONFLICT (company_id, scope) DO UPDATE SET expires_at = EXCLUDED.expires_at

@@ -8,7 +8,7 @@ import { Refusal, withNumbers, type ImportKind } from "@yacht-charter/rules";
 import { isEqual, sortBy } from "es-toolkit";
 import type { Caller } from "../../common/access/caller.ts";
 import { Database } from "../../common/database/database.ts";
-import { sqlStateOf } from "../../common/database/sql.ts";
+import { EXCLUSION_VIOLATION, sqlStateOf } from "../../common/database/sql.ts";
 import {
   CompanyWrites,
   type Write,
@@ -24,8 +24,6 @@ import type {
 } from "./check-job.ts";
 import { FileChecker } from "./file-checker.ts";
 import { ImportsRepository } from "./imports.repository.ts";
-
-const EXCLUSION_VIOLATION = "23P01";
 
 export type Upload = Pick<CheckJob, "bytes" | "isWorkbook">;
 
