@@ -16,13 +16,14 @@ import { useMembership } from "@/lib/session";
 import { bookingForm as text } from "@/lib/strings/booking-form";
 import { useToday } from "@/lib/use-today";
 import { BookingForm } from "./booking-form";
+import { bookingLinkSchema, type BookingLink } from "./booking-link";
 import type { CheckedValues } from "./form-values";
-import { linkSchema, startingValues, type Link } from "./starting-values";
+import { startingValues } from "./starting-values";
 import { useBookingForm } from "./use-booking-form";
 import { useFormSources, type FormSources } from "./use-form-sources";
 
 export function NewBookingScreen(): ReactElement {
-  const link = linkSchema.parse(useLocalSearchParams());
+  const link = bookingLinkSchema.parse(useLocalSearchParams());
   const sources = useFormSources(link.copyOf);
   if (useMembership().role === "agent") return <Redirect href="/request" />;
   if (sources.data?.yachts.some((yacht) => yacht.active))
@@ -54,7 +55,7 @@ function NewBookingForm({
   company,
   yachts,
   booking: original,
-}: FormSources & { link: Link }): ReactElement {
+}: FormSources & { link: BookingLink }): ReactElement {
   const today = useToday();
   const fleet = yachts.filter((yacht) => yacht.active);
   const [starting] = useState(() =>

@@ -1,42 +1,20 @@
-import {
-  DEFAULT_CHANGEOVER_DAY,
-  field,
-  type BookingDetail,
-} from "@yacht-charter/protocol";
+import type { BookingDetail } from "@yacht-charter/protocol";
 import {
   clientDetailsSchema,
   extraFromCatalog,
-  MAX_NIGHTS,
-  nextChangeover,
   addDays,
   later,
   nightsOf,
   requoted,
-  weeksFrom,
   type Company,
   type DateRange,
   type PlainDate,
   type Yacht,
 } from "@yacht-charter/rules";
-import * as z from "zod";
-import { steps, type BookingValues } from "./form-values";
+import { linkedDates, type BookingLink } from "./booking-link";
+import type { BookingValues } from "./form-values";
 
 const GUESTS_BEFORE_A_YACHT = 2;
-
-const optional = <Schema extends z.ZodType>(schema: Schema) =>
-  schema.optional().catch(undefined);
-
-/** What a link to the form may ask for. Whatever it garbles falls back to the default. */
-export const linkSchema = z.object({
-  yachtId: optional(field.id),
-  startDate: optional(field.date),
-  endDate: optional(field.date),
-  guests: optional(field.queryNumber(1, 10_000)),
-  status: optional(z.enum(["option", "confirmed", "blocked"])),
-  step: optional(z.enum(steps)),
-  copyOf: optional(field.id),
-});
-export type Link = z.output<typeof linkSchema>;
 
 interface Surroundings {
   company: Company;
@@ -45,13 +23,6 @@ interface Surroundings {
   today: PlainDate;
   /** The booking that is being made again. */
   original?: BookingDetail;
-}
-
-function linkedDates(link: Link, changeover: PlainDate): DateRange {
-  const week = weeksFrom(link.startDate ?? changeover);
-  const asked = { ...week, endDate: link.endDate ?? week.endDate };
-  const nights = nightsOf(asked);
-  return nights >= 1 && nights <= MAX_NIGHTS ? asked : week;
 }
 
 /** A lost booking is offered its own dates again. Any other gets the same week of the next year to come. */
@@ -78,7 +49,7 @@ function repeatedTerms(original: BookingDetail): Partial<BookingValues> {
 
 /** A new booking that needs only the client's name. */
 export function startingValues(
-  link: Link,
+  link: BookingLink,
   { company, fleet, today, original }: Surroundings,
 ): BookingValues {
   const yachtId = link.yachtId ?? original?.yachtId;
@@ -87,10 +58,7 @@ export function startingValues(
   const dates =
     original && !link.startDate
       ? repeatedDates(original, today)
-      : linkedDates(
-          link,
-          nextChangeover(today, yacht?.changeoverDay ?? DEFAULT_CHANGEOVER_DAY),
-        );
+      : linkedDates(link, yacht, today);
   const guests = link.guests ?? GUESTS_BEFORE_A_YACHT;
 
   const values: BookingValues = {
