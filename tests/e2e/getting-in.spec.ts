@@ -22,10 +22,8 @@ async function requestCode(page, { mailbox }, email) {
   return (await mailbox.take(email, /^\d{6} /)).subject.slice(0, 6);
 }
 
-async function enterCode(page, code) {
-  await textbox(page, "Code").fill(code);
-  await button(page, "Sign in").click();
-}
+/** The sixth digit signs in. */
+const enterCode = (page, code) => textbox(page, "Code").fill(code);
 
 test("a new operator signs in with an emailed code and creates a company", async ({
   site,

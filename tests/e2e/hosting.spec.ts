@@ -61,7 +61,6 @@ test("the app works over plain HTTP on a local network", async ({
   await textbox(page, "Code").fill(
     (await site.mailbox.take(email)).subject.slice(0, 6),
   );
-  await button(page, "Sign in").click();
   await textbox(page, "Company name").fill("Office Sails");
   await textbox(page, "Invoice prefix").fill("OFF");
   await textbox(page, "Tax rate").fill("13");

@@ -95,7 +95,6 @@ test("a member joins by the mail's link, is promoted live, and is shut out when 
   await button(staff, "Send code").click();
   const { subject = "" } = await site.mailbox.take(email, /^\d{6} /);
   await textbox(staff, "Code").fill(subject.slice(0, 6));
-  await button(staff, "Sign in").click();
   await expect(row).toContainText("Active");
 
   await tab(staff, "Settings").click();

@@ -15,7 +15,6 @@ async function signInWithCode(standIn, email) {
   await tap("Send code");
   await screen.findByText(/code .*to |code for/);
   await fill("Code", standIn.lastCode(email));
-  await tap("Sign in");
 }
 
 test("a new operator signs in, creates a company, and is still signed in after a restart", async () => {

@@ -16,6 +16,8 @@ import { homePath, signIn } from "@/lib/session";
 import { signInText as text } from "@/lib/strings/sign-in";
 import { Masthead } from "./masthead";
 
+const codeSchema = routes.verifyCode.body.shape.code;
+
 type SentCode = RouteReply<"requestCode"> & { email: string };
 
 async function sendCode(email: string): Promise<SentCode> {
@@ -97,6 +99,9 @@ function CodeStep({
           inputMode="numeric"
           autoComplete="one-time-code"
           autoFocus
+          onChangeText={(code) => {
+            if (codeSchema.safeParse(code).success) submit();
+          }}
           onSubmitEditing={submit}
         />
         <Button variant="link" label={text.resend} onPress={resend} />

@@ -1,6 +1,6 @@
 export const signInText = {
   product: "Yacht Charter",
-  tagline: "Your fleet, bookings and invoices in one place.",
+  tagline: "Your fleet, bookings and invoices.",
   title: "Sign in",
   email: "Email",
   emailHint:
