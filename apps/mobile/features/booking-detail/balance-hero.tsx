@@ -1,7 +1,8 @@
 import type { BookingDetail } from "@yacht-charter/protocol";
 import { add } from "@yacht-charter/rules";
 import type { ReactElement, ReactNode } from "react";
-import { Card, Column, Inline, Pill, ProgressBar, Text } from "@/components/ui";
+import { View } from "react-native";
+import { Card, Inline, Pill, ProgressBar, Split, Text } from "@/components/ui";
 import { useMembership } from "@/lib/session";
 import { bookingDetail as text } from "@/lib/strings/booking-detail";
 import { bookingForm } from "@/lib/strings/booking-form";
@@ -10,13 +11,17 @@ import { paymentStatusLooks } from "@/lib/strings/labels";
 import { useFormat } from "@/lib/use-format";
 import { useNow } from "@/lib/use-today";
 
+/** Beyond this many characters a figure takes smaller type, to stay on one line of a small phone. */
+const LONG_FIGURE = 14;
+
 interface HeroProps {
   label: string;
   figure: string;
   pill?: ReactNode;
   /** From 0 to 1. */
   paidShare?: number;
-  lines: (string | false | null)[];
+  remark?: string;
+  children?: ReactNode;
 }
 
 function Hero({
@@ -24,7 +29,8 @@ function Hero({
   figure,
   pill,
   paidShare,
-  lines,
+  remark,
+  children,
 }: HeroProps): ReactElement {
   return (
     <Card hero>
@@ -34,7 +40,12 @@ function Hero({
         </Text>
         {pill}
       </Inline>
-      <Text variant="display" color="onHero" maxFontSizeMultiplier={1.3}>
+      <Text
+        variant={figure.length > LONG_FIGURE ? "title" : "display"}
+        tabular
+        color="onHero"
+        maxFontSizeMultiplier={1.3}
+      >
         {figure}
       </Text>
       {paidShare !== undefined && (
@@ -44,16 +55,40 @@ function Hero({
           value={paidShare}
         />
       )}
-      {lines.some(Boolean) && (
-        <Column gap="xs">
-          {lines.filter(Boolean).map((line, index) => (
-            <Text key={index} variant="caption" color="onHero" tabular>
-              {line}
-            </Text>
-          ))}
-        </Column>
+      {Boolean(remark) && (
+        <Text variant="caption" color="onHero" tabular>
+          {remark}
+        </Text>
       )}
+      {children}
     </Card>
+  );
+}
+
+/** One part of the balance. */
+function Part({
+  label,
+  amount,
+  remark,
+}: {
+  label: string;
+  amount: string;
+  remark?: string;
+}): ReactElement {
+  return (
+    <View accessible>
+      <Text variant="caption" color="onHero">
+        {label}
+      </Text>
+      <Text strong tabular color="onHero">
+        {amount}
+      </Text>
+      {Boolean(remark) && (
+        <Text variant="caption" color="onHero">
+          {remark}
+        </Text>
+      )}
+    </View>
   );
 }
 
@@ -82,27 +117,26 @@ export function BalanceHero({
             />
           )
         }
-        lines={[
-          optionExpiresAt && text.expires(instant(optionExpiresAt), zone),
-        ]}
+        remark={
+          optionExpiresAt
+            ? text.expires(instant(optionExpiresAt), zone)
+            : undefined
+        }
       />
     );
   if (balanceDue < 0)
-    return (
-      <Hero label={text.refundDue} figure={money(-balanceDue)} lines={[]} />
-    );
+    return <Hero label={text.refundDue} figure={money(-balanceDue)} />;
   if (status === "cancelled" && balanceDue === 0)
     return (
       <Hero
-        label={text.balanceDue}
+        label={text.balance}
         figure={text.nothingDue}
-        lines={[paidAmount > 0 && text.kept(money(paidAmount))]}
+        remark={paidAmount > 0 ? text.kept(money(paidAmount)) : undefined}
       />
     );
 
   // Of a cancelled booking, this is what is kept in place of the total.
   const owed = add(paidAmount, balanceDue);
-  const paid = text.paidOf(money(paidAmount), money(owed));
   const dueLine =
     paymentStatus === "overdue" ? text.overdueSince : text.nextDue;
   return (
@@ -111,13 +145,22 @@ export function BalanceHero({
       figure={money(balanceDue)}
       pill={<Pill {...paymentStatusLooks[paymentStatus]} />}
       paidShare={owed === 0 ? 1 : paidAmount / owed}
-      lines={[
-        uninvoicedAmount === 0 ? `${paid} · ${text.allInvoiced}` : paid,
-        unpaidAmount > 0 &&
-          nextDueDate &&
-          `${text.unpaid(money(unpaidAmount))} · ${dueLine(date(nextDueDate))}`,
-        uninvoicedAmount > 0 && text.uninvoiced(money(uninvoicedAmount)),
-      ]}
-    />
+      remark={text.paidOf(money(paidAmount), money(owed))}
+    >
+      {balanceDue > 0 && (
+        <Split>
+          {unpaidAmount > 0 && (
+            <Part
+              label={text.unpaid}
+              amount={money(unpaidAmount)}
+              remark={nextDueDate ? dueLine(date(nextDueDate)) : undefined}
+            />
+          )}
+          {uninvoicedAmount > 0 && (
+            <Part label={text.uninvoiced} amount={money(uninvoicedAmount)} />
+          )}
+        </Split>
+      )}
+    </Hero>
   );
 }

@@ -1,10 +1,5 @@
 import type { BookingDetail } from "@yacht-charter/protocol";
-import {
-  addDays,
-  addHours,
-  DEPOSIT_DUE_DAYS,
-  depositOf,
-} from "@yacht-charter/rules";
+import { addDays, DEPOSIT_DUE_DAYS, depositOf } from "@yacht-charter/rules";
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import {
@@ -16,7 +11,6 @@ import {
   toast,
   type MenuSheetProps,
 } from "@/components/ui";
-import { ExpirySheet } from "@/features/booking-form/expiry-sheet";
 import {
   invoiceToShare,
   openInvoices,
@@ -28,6 +22,7 @@ import { bookingDetail as text } from "@/lib/strings/booking-detail";
 import { useFormat } from "@/lib/use-format";
 import { useToday } from "@/lib/use-today";
 import { CancelSheet, endingOf } from "./cancel-sheet";
+import { ExtendSheet } from "./extend-sheet";
 
 type Overlay = "menu" | "cancel" | "extend" | "payment";
 
@@ -47,6 +42,7 @@ function useConfirmOption(booking: BookingDetail): {
         format.date(dueDate),
       ),
       confirmLabel: text.confirmLabel,
+      cancelLabel: text.notYet,
     });
     if (!agreed) return;
     mutate(
@@ -68,9 +64,8 @@ export function BookingActions({
 }): ReactElement {
   const [overlay, setOverlay] = useState<Overlay>();
   const confirmOption = useConfirmOption(booking);
-  const extend = useApiMutation("editBooking");
   const { share, busy: sharing } = useShareInvoice();
-  const { id, version, status, optionExpiresAt } = booking;
+  const { id, status, optionExpiresAt } = booking;
 
   const show = (next: Overlay) => () => setOverlay(next);
   const close = (): void => setOverlay(undefined);
@@ -161,18 +156,9 @@ export function BookingActions({
         <CancelSheet booking={booking} onClose={close} />
       )}
       {overlay === "extend" && optionExpiresAt && (
-        <ExpirySheet
-          title={text.extendTitle}
-          value={addHours(optionExpiresAt, 24)}
-          countFrom={optionExpiresAt}
-          confirmLabel={text.extend}
-          onConfirm={async (expiry) => {
-            await extend.mutateAsync({
-              params: { id },
-              body: { version, optionExpiresAt: expiry },
-            });
-            toast(text.extended);
-          }}
+        <ExtendSheet
+          booking={booking}
+          expiry={optionExpiresAt}
           onClose={close}
         />
       )}

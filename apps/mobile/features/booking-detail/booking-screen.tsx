@@ -7,6 +7,7 @@ import { BookingInvoices } from "@/features/invoicing";
 import { useApiQuery } from "@/lib/api";
 import { bookingDetail as text } from "@/lib/strings/booking-detail";
 import { bookingStatusLooks } from "@/lib/strings/labels";
+import { unbroken } from "@/lib/unbroken";
 import { useFormat } from "@/lib/use-format";
 import { BalanceHero } from "./balance-hero";
 import { BookingActions } from "./booking-actions";
@@ -48,7 +49,7 @@ function OperatorBookingScreen({
   return (
     <Screen
       title={isBlock ? text.block : booking.clientName}
-      subtitle={`${booking.reference} · ${booking.yachtName} · ${format.range(booking)}`}
+      subtitle={`${booking.reference} · ${booking.yachtName} · ${unbroken(format.range(booking))}`}
       actions={<Pill {...bookingStatusLooks[status]} />}
       updatedAt={updatedAt}
       footer={!(isBlock && cancelledOn) && <BookingActions booking={booking} />}

@@ -18,6 +18,7 @@ import {
 import { useApiMutation } from "@/lib/api";
 import { useSubmit, useZodForm } from "@/lib/forms";
 import { cancelling as text, endings } from "@/lib/strings/booking-detail";
+import { unbroken } from "@/lib/unbroken";
 import { useFormat } from "@/lib/use-format";
 
 /** The words for ending this booking. */
@@ -63,7 +64,11 @@ export function CancelSheet({
   return (
     <Sheet
       title={ending.action}
-      subtitle={[booking.clientName, booking.yachtName, range(booking)]
+      subtitle={[
+        booking.clientName,
+        booking.yachtName,
+        unbroken(range(booking)),
+      ]
         .filter(Boolean)
         .join(" · ")}
       onClose={onClose}

@@ -1,5 +1,10 @@
 import type { BookingDetail } from "@yacht-charter/protocol";
-import { countOf, formatDate, nightsOf } from "@yacht-charter/rules";
+import {
+  countOf,
+  formatDate,
+  nightsOf,
+  type PlainDate,
+} from "@yacht-charter/rules";
 import type { ReactElement } from "react";
 import {
   Card,
@@ -40,19 +45,31 @@ export function BlockCard({ booking }: Props): ReactElement {
 
 /** The price, and under it what it buys. */
 export function CharterCard({ booking }: Props): ReactElement {
-  const { money } = useFormat();
+  const { money, date } = useFormat();
+  const { embarkPort, disembarkPort } = booking;
+  const handover = (day: PlainDate, time: string): string =>
+    `${formatDate(day, "EEE")} ${date(day)}, ${time}`;
   return (
     <Card>
       <PriceLines terms={booking} />
       <Divider />
+      <KeyValue label={text.yacht} value={booking.yachtName} />
       <KeyValue
         label={text.embark}
-        value={`${formatDate(booking.startDate, "EEE d MMM")}, ${booking.checkInTime} · ${booking.embarkPort}`}
+        value={handover(booking.startDate, booking.checkInTime)}
       />
       <KeyValue
         label={text.disembark}
-        value={`${formatDate(booking.endDate, "EEE d MMM")}, ${booking.checkOutTime} · ${booking.disembarkPort}`}
+        value={handover(booking.endDate, booking.checkOutTime)}
       />
+      {embarkPort === disembarkPort ? (
+        <KeyValue label={text.port} value={embarkPort} />
+      ) : (
+        <KeyValue
+          label={text.oneWay}
+          value={`${embarkPort} → ${disembarkPort}`}
+        />
+      )}
       <KeyValue
         label={text.party}
         value={text.partyOf(booking.guests, booking.skipper)}
