@@ -1,16 +1,14 @@
 import type { BookingDetail } from "@yacht-charter/protocol";
 import { Refusal } from "@yacht-charter/rules";
 import { Redirect, useLocalSearchParams } from "expo-router";
-import { useState, type ReactElement } from "react";
-import { QueryFallback, Screen, toast, useLeaveGuard } from "@/components/ui";
-import { useApiMutation } from "@/lib/api";
+import { useRef, type ReactElement } from "react";
+import { QueryFallback, Screen } from "@/components/ui";
 import { useMembership } from "@/lib/session";
 import { bookingForm as text } from "@/lib/strings/booking-form";
 import { BookingForm } from "./booking-form";
-import { changedTerms, keptChanges } from "./edit-changes";
-import { fill, valuesOf, type CheckedValues } from "./form-values";
+import { LeaveGuard, type Leave } from "./leave-guard";
 import { StaleNotice } from "./stale-notice";
-import { useBookingForm } from "./use-booking-form";
+import { useBookingEdit } from "./use-booking-edit";
 import { useFormSources, type FormSources } from "./use-form-sources";
 
 export function EditBookingScreen(): ReactElement {
@@ -32,52 +30,36 @@ function EditBookingForm({
   yachts,
   booking: latest,
 }: FormSources & { booking: BookingDetail }): ReactElement {
-  // The form and its version rest on the booking as it was read, whatever comes in later.
-  const [read, setRead] = useState(latest);
-  const [starting] = useState(() => valuesOf(latest));
-  const form = useBookingForm(starting);
-  const leave = useLeaveGuard(form.formState.isDirty);
-  const edit = useApiMutation("editBooking");
-  const confirm = useApiMutation("confirmBooking");
-  const params = { id: read.id };
-
-  async function save(values: CheckedValues): Promise<void> {
-    const confirming =
-      read.status === "option" && values.status === "confirmed";
-    const body = { ...changedTerms(read, values), version: read.version };
-    setRead(await edit.mutateAsync({ params, body }));
-    if (confirming) await confirm.mutateAsync({ params });
-    toast(confirming ? text.saved.confirmed : text.saved.edited);
-    leave();
-  }
-
-  function startFromLatest(keepMine: boolean): void {
-    const mine = keptChanges(read, latest, form.getValues());
-    form.reset(valuesOf(latest));
-    if (keepMine) fill(form, mine);
-    setRead(latest);
-  }
-
-  const saving = form.formState.isSubmitting || confirm.isSuccess;
-  const stale = latest.version > read.version && !saving;
+  const leave = useRef<Leave>(null);
+  const { form, read, stale, startFromLatest, save } = useBookingEdit(
+    latest,
+    () => leave.current?.(),
+  );
   const isDealtWith = (error: unknown): boolean =>
     error instanceof Refusal &&
     error.code === "stale_version" &&
     read.version >= Number(error.details.version);
   return (
-    <BookingForm
-      form={form}
-      company={company}
-      fleet={yachts.filter(({ id, active }) => active || id === read.yachtId)}
-      booking={read}
-      isOwn={(stay) => stay.id === read.id}
-      save={save}
-      hidesError={isDealtWith}
-      notice={
-        stale && (
-          <StaleNotice read={read} latest={latest} onChoose={startFromLatest} />
-        )
-      }
-    />
+    <>
+      <LeaveGuard form={form} ref={leave} />
+      <BookingForm
+        form={form}
+        company={company}
+        fleet={yachts.filter(({ id, active }) => active || id === read.yachtId)}
+        booking={read}
+        isOwn={(stay) => stay.id === read.id}
+        save={save}
+        hidesError={isDealtWith}
+        notice={
+          stale && (
+            <StaleNotice
+              read={read}
+              latest={latest}
+              onChoose={startFromLatest}
+            />
+          )
+        }
+      />
+    </>
   );
 }

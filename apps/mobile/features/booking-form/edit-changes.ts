@@ -29,6 +29,19 @@ export function changedTerms(
   return Object.fromEntries(changed.map((name) => [name, values[name]]));
 }
 
+/** True if saving these would change nothing. */
+export function holds(
+  booking: BookingDetail,
+  { status, ...terms }: Partial<BookingValues>,
+): boolean {
+  // Confirming takes the expiry away.
+  if (booking.status !== "option") delete terms.optionExpiresAt;
+  return (
+    (status === undefined || status === valuesOf(booking).status) &&
+    Object.keys(changedTerms(booking, terms)).length === 0
+  );
+}
+
 /** What was changed in the form, as far as the booking's newer version can still take it. */
 export function keptChanges(
   read: BookingDetail,
