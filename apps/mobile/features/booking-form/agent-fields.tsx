@@ -1,21 +1,21 @@
 import { field } from "@yacht-charter/protocol";
-import { agentNameOf, commissionOf } from "@yacht-charter/rules";
+import { agentNameOf, commissionOf, type Booking } from "@yacht-charter/rules";
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { PercentField, SelectField, type Choice } from "@/components/ui";
 import { useApiQuery } from "@/lib/api";
 import { bookingForm as text } from "@/lib/strings/booking-form";
 import { useFormat } from "@/lib/use-format";
-import { fill, totalOf, type BookingValues } from "./form-values";
+import { fill, totalOf } from "./form-values";
 import type { StepProps } from "./step-props";
+import { useSettledValues } from "./use-settled-values";
 
 const isPercent = (value: unknown): boolean =>
   field.percent.safeParse(value).success;
 
 export function AgentFields({ form, booking }: StepProps): ReactElement {
-  const format = useFormat();
   const { control } = form;
-  const values = useWatch({ control }) as BookingValues;
+  const agentLinkId = useWatch({ control, name: "agentLinkId" });
   const query = useApiQuery("listAgents");
   const agents = query.data?.items ?? [];
 
@@ -43,11 +43,6 @@ export function AgentFields({ form, booking }: StepProps): ReactElement {
       })),
   ];
 
-  const { commissionBase } = termsWith(values.agentLinkId);
-  const clear =
-    totalOf(values) !== undefined &&
-    isPercent(values.commissionPct) &&
-    isPercent(values.taxRatePct);
   return (
     <>
       <SelectField
@@ -60,21 +55,37 @@ export function AgentFields({ form, booking }: StepProps): ReactElement {
           fill(form, { commissionPct: termsWith(id).commissionPct })
         }
       />
-      {values.agentLinkId && (
-        <PercentField
-          control={control}
-          name="commissionPct"
-          label={text.commission}
-          blank={0}
-          hint={
-            clear
-              ? text.agentEarns(
-                  format.money(commissionOf({ ...values, commissionBase })),
-                )
-              : undefined
-          }
+      {agentLinkId && (
+        <CommissionField
+          form={form}
+          commissionBase={termsWith(agentLinkId).commissionBase}
         />
       )}
     </>
+  );
+}
+
+function CommissionField({
+  form,
+  commissionBase,
+}: Pick<StepProps, "form"> & Pick<Booking, "commissionBase">): ReactElement {
+  const { money } = useFormat();
+  const values = useSettledValues(form);
+  const clear =
+    totalOf(values) !== undefined &&
+    isPercent(values.commissionPct) &&
+    isPercent(values.taxRatePct);
+  return (
+    <PercentField
+      control={form.control}
+      name="commissionPct"
+      label={text.commission}
+      blank={0}
+      hint={
+        clear
+          ? text.agentEarns(money(commissionOf({ ...values, commissionBase })))
+          : undefined
+      }
+    />
   );
 }

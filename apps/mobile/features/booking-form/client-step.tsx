@@ -1,5 +1,5 @@
 import countryNames from "countries-list/minimal/countries.en.min.json";
-import { useState, type ReactElement } from "react";
+import { useEffect, useState, type ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import {
   Button,
@@ -16,6 +16,9 @@ import type { StepProps } from "./step-props";
 
 const COUNTRIES = Object.values(countryNames).sort();
 
+// The browser or phone would offer the operator's own details.
+const SOMEONE_ELSE = { autoComplete: "off" } as const;
+
 /** An import may have brought a nationality that the list lacks. */
 function nationalityChoices(
   current: string,
@@ -29,43 +32,23 @@ function nationalityChoices(
 export function ClientStep({ form, booking }: StepProps): ReactElement {
   const { control } = form;
   const cancelled = booking?.status === "cancelled";
-  const [typedName, setTypedName] = useState("");
-  const [startsEmpty] = useState(form.getValues("clientName") === "");
   const nationality = useWatch({ control, name: "nationality" });
-  // The browser or phone would offer the operator's own details.
-  const someoneElse = { control, autoComplete: "off" } as const;
   return (
     <>
       {cancelled && <Notice message={text.cancelledHint} />}
+      <ClientNameField form={form} disabled={cancelled} />
       <TextField
-        {...someoneElse}
-        name="clientName"
-        label={text.clientName}
-        kind="name"
-        autoFocus={startsEmpty}
-        disabled={cancelled}
-        returnKeyType="next"
-        onChangeText={setTypedName}
-        onSubmitEditing={() => form.setFocus("clientEmail")}
-      />
-      <ClientSuggestions
-        typed={typedName}
-        onPick={(client) => {
-          fill(form, client);
-          setTypedName("");
-        }}
-      />
-      <TextField
-        {...someoneElse}
+        {...SOMEONE_ELSE}
+        control={control}
         name="clientEmail"
         label={text.clientEmail}
         kind="email"
         returnKeyType="next"
-        onChangeText={() => setTypedName("")}
         onSubmitEditing={() => form.setFocus("clientPhone")}
       />
       <TextField
-        {...someoneElse}
+        {...SOMEONE_ELSE}
+        control={control}
         name="clientPhone"
         label={text.clientPhone}
         kind="phone"
@@ -89,12 +72,52 @@ export function ClientStep({ form, booking }: StepProps): ReactElement {
   );
 }
 
+/** Suggests returning clients from the first letters until another detail is entered. */
+function ClientNameField({
+  form,
+  disabled,
+}: Pick<StepProps, "form"> & { disabled: boolean }): ReactElement {
+  const [typed, setTyped] = useState("");
+  const [startsEmpty] = useState(form.getValues("clientName") === "");
+  useEffect(
+    () =>
+      form.watch((_, { name }) => {
+        if (name !== "clientName") setTyped("");
+      }).unsubscribe,
+    [form],
+  );
+  return (
+    <>
+      <TextField
+        {...SOMEONE_ELSE}
+        control={form.control}
+        name="clientName"
+        label={text.clientName}
+        kind="name"
+        autoFocus={startsEmpty}
+        disabled={disabled}
+        returnKeyType="next"
+        onChangeText={setTyped}
+        onSubmitEditing={() => form.setFocus("clientEmail")}
+      />
+      <ClientSuggestions
+        typed={typed}
+        onPick={(client) => {
+          fill(form, client);
+          setTyped("");
+        }}
+      />
+    </>
+  );
+}
+
 /** Most clients are billed under their own name, so these fields wait until they are needed. */
 function BillTo({ form: { control } }: Pick<StepProps, "form">): ReactElement {
   const filled = useWatch({
     control,
     name: ["billToName", "billToAddress", "billToTaxId"],
-  }).some(Boolean);
+    compute: (details) => details.some(Boolean),
+  });
   const [open, setOpen] = useState(filled);
   if (filled && !open) setOpen(true);
   if (!open)

@@ -29,9 +29,12 @@ export function FormFooter({
   onNext,
   onSave,
 }: FormFooterProps): ReactElement {
-  const [status, clientName] = useWatch({
-    control: form.control,
-    name: ["status", "clientName"],
+  const { control } = form;
+  const status = useWatch({ control, name: "status" });
+  const hasClient = useWatch({
+    control,
+    name: "clientName",
+    compute: (name) => name.trim() !== "",
   });
   const save = { label: common.save, busy, onPress: onSave };
   if (!step) return <SaveButton {...save} />;
@@ -46,7 +49,7 @@ export function FormFooter({
           grow={false}
           variant="secondary"
           label={text.holdOption}
-          disabled={!charter.yacht || clientName.trim() === ""}
+          disabled={!charter.yacht || !hasClient}
         />
       )}
       {step !== "price" && (
@@ -69,11 +72,13 @@ function LiveTotal({
   nights,
 }: Pick<StepProps, "form"> & { nights: number }): ReactElement {
   const format = useFormat();
-  const [basePrice, discountPct, extras] = useWatch({
+  const [yachtId, basePrice, discountPct, extras] = useWatch({
     control: form.control,
-    name: ["basePrice", "discountPct", "extras"],
+    name: ["yachtId", "basePrice", "discountPct", "extras"],
   });
-  const total = totalOf({ basePrice, discountPct, extras });
+  const total = yachtId
+    ? totalOf({ basePrice, discountPct, extras })
+    : undefined;
   const figure = total === undefined ? text.unknownTotal : format.money(total);
   return (
     <View

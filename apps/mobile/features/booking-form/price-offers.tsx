@@ -6,6 +6,7 @@ import { bookingForm as text } from "@/lib/strings/booking-form";
 import { useFormat } from "@/lib/use-format";
 import { fill } from "./form-values";
 import type { StepProps } from "./step-props";
+import { useSettledValues } from "./use-settled-values";
 
 /** A typed price is never replaced. The list price is offered beside it. */
 export function ListPriceOffer({
@@ -17,7 +18,7 @@ export function ListPriceOffer({
   onlyAfterMove?: boolean;
 }): ReactElement | null {
   const format = useFormat();
-  const basePrice = useWatch({ control: form.control, name: "basePrice" });
+  const { basePrice } = useSettledValues(form);
   const list = yacht && listPrice(yacht, dates);
   const [listAtFirst] = useState(list);
   if (list === undefined || list === basePrice || clash) return null;

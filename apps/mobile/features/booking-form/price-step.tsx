@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { useWatch } from "react-hook-form";
 import {
   AmountField,
   Card,
@@ -11,10 +10,11 @@ import { PriceLines } from "@/features/booking-detail/price-lines";
 import { bookingForm as text } from "@/lib/strings/booking-form";
 import { AgentFields } from "./agent-fields";
 import { BookingExtras } from "./booking-extras";
-import { fill, totalOf, type BookingValues } from "./form-values";
+import { fill, totalOf } from "./form-values";
 import { ListPriceOffer } from "./price-offers";
 import { StatusFields } from "./status-fields";
 import type { StepProps } from "./step-props";
+import { useSettledValues } from "./use-settled-values";
 
 export function PriceStep(props: StepProps): ReactElement {
   const { form } = props;
@@ -54,7 +54,6 @@ export function PriceStep(props: StepProps): ReactElement {
           label={text.taxRate}
           hint={text.taxRateHint}
         />
-
         <AgentFields {...props} />
       </Section>
       <Summary {...props} />
@@ -63,7 +62,7 @@ export function PriceStep(props: StepProps): ReactElement {
 }
 
 function Summary({ form }: StepProps): ReactElement | null {
-  const values = useWatch({ control: form.control }) as BookingValues;
+  const values = useSettledValues(form);
   if (totalOf(values) === undefined) return null;
   return (
     <Section title={text.summary}>

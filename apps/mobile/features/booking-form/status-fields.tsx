@@ -17,6 +17,7 @@ import { useNow, useToday } from "@/lib/use-today";
 import { ExpirySheet } from "./expiry-sheet";
 import { totalOf } from "./form-values";
 import type { StepProps } from "./step-props";
+import { useSettledValues } from "./use-settled-values";
 
 const STATUS_CHOICES = (["option", "confirmed"] as const).map((value) => ({
   value,
@@ -79,11 +80,8 @@ function ExpiryField({ form, company }: StepProps): ReactElement {
 function FirstInvoice({ form, booking }: StepProps): ReactElement {
   const format = useFormat();
   const dueDate = addDays(useToday(), DEPOSIT_DUE_DAYS);
-  const [status, basePrice, discountPct, extras] = useWatch({
-    control: form.control,
-    name: ["status", "basePrice", "discountPct", "extras"],
-  });
-  const total = totalOf({ basePrice, discountPct, extras });
+  const { status, ...terms } = useSettledValues(form);
+  const total = totalOf(terms);
   const money = (amount: Money | undefined): string =>
     amount === undefined ? text.unknownTotal : format.money(amount);
 
