@@ -113,14 +113,14 @@ test("checks 2, 3 and 4: a booking gets its invoice, an overlap is refused, a ch
 
   await test.step("check 3", async () => {
     await tapFreeDay(page, 8);
-    await button(page, /^Embark:/).click();
+    await button(page, /^Embark · 17:00/).click();
     await expect(day(page, june(5))).toHaveAccessibleName(/Booked/);
     await day(page, june(5)).click();
     await day(page, june(12)).click();
     await screenshots(page, "form-dates");
     await expectAccessible(page);
     await button(page, "Done").click();
-    const clash = `Clashes with Novak (B-0001), confirmed, 1 – 8 Jun ${YEAR}.`;
+    const clash = /Clashes with Novak \(B-0001\), confirmed, 1\W+8\sJun/;
     await expect(shown(page, clash)).toBeVisible();
     await expect(button(page, "Next")).toBeDisabled();
 
@@ -152,16 +152,22 @@ test("five taps and a name hold an option, which is then extended, confirmed and
 }) => {
   await operator.addYacht();
   await operator.api.call("updateCompany", { body: { extras: EXTRAS } });
-  const page = await openApp(operator, `/?date=${june(1)}`, {
+  const page = await openApp(operator, "/", {
     timezoneId: "America/Los_Angeles",
   });
 
-  await tapFreeDay(page, 1);
-  await button(page, "Next").click();
+  await button(page, "Free between…").click();
+  await page.mouse.move(200, 600);
+  await expect(async () => {
+    await page.mouse.wheel(0, 500);
+    await expect(day(page, june(1))).toBeAttached({ timeout: 100 });
+  }).toPass({ intervals: [0] });
+  await day(page, june(1)).click();
+  await button(page, "8 guests").click();
+  await button(page, /^Aurora/).click();
   await expect(textbox(page, "Client name")).toBeFocused();
   await page.keyboard.type("Đurđica Čačić");
-  await button(page, "Next").click();
-  await button(page, "Save").click();
+  await button(page, "Hold option").click();
   const option = await openedBooking(page, operator);
   expect(option).toMatchObject({
     status: "option",
@@ -181,9 +187,7 @@ test("five taps and a name hold an option, which is then extended, confirmed and
   await button(page, "18:00").click();
   await button(page, "Done").click();
   await button(sheet(page), "Extend").click();
-  await expect(
-    shown(page, /^Expires .*, 18:00, Europe\/Zagreb time$/),
-  ).toBeVisible();
+  await expect(shown(page, /^Expires .*, 18:00, Zagreb time$/)).toBeVisible();
   const { optionExpiresAt } = await read(operator, option);
   expect(optionExpiresAt).toBe(
     instantIn(ZONE, dateIn(ZONE, optionExpiresAt), "18:00"),
@@ -349,7 +353,7 @@ test("an edit keeps its dates and typed amounts, and a stale one keeps the typin
 
   await test.step("moving keeps the agreed price", async () => {
     await edit("Charter");
-    await button(page, /^Embark:/).click();
+    await button(page, /^Embark/).click();
     await day(page, WEEK.endDate).click();
     await button(sheet(page), "2 weeks").click();
     await button(page, "Done").click();

@@ -52,19 +52,26 @@ async function fleet() {
 }
 
 test("a week that is taken while the form is open leads to another yacht, and the typed price stays", async () => {
-  const { open, newBooking, book, bookings } = await fleet();
+  const { api, open, newBooking, book, bookings } = await fleet();
   await open(newBooking);
   await screen.findByLabelText("Total · 7 nights: €5,600.00");
   await tap("Next");
   await fill("Client name", "Rossi");
-  await tap("Next");
+  await api.call("updateCompany", { body: { taxRatePct: 7 } });
+  await pass();
+  await tap("Back");
+  await tap(/^Yacht:/);
+  await screen.findByText(/Free 11 – 18 Jul 2099 · €5,400/);
+  await tap("Close");
+  await tap("Price", "tab");
+  expect(screen.getByLabelText("Tax rate")).toHaveDisplayValue("7");
   await tap("Confirmed");
   await fill("Base price", "2.000,10");
   await fill("Discount", "5");
   expect(
     screen.getByLabelText("Total · 7 nights: €1,900.10"),
   ).toBeOnTheScreen();
-  expect(screen.getByText(/deposit invoice for €950\.05/)).toBeOnTheScreen();
+  await screen.findByText(/deposit invoice for €950\.05/);
 
   await book({});
   await tap("Save");
@@ -151,6 +158,44 @@ test("an edit made on top of a colleague's keeps both, and confirms the option",
     status: "confirmed",
     guests: 7,
     total: 5769,
+  });
+});
+
+test("an edit whose reply was lost succeeds, and is not taken for a colleague's", async () => {
+  const { standIn, api, open, book } = await fleet();
+  const { id, version } = await book({});
+  await open(`/bookings/${id}`);
+  await tap("More actions");
+  await tap(/Edit or move/);
+  await api.call("editBooking", {
+    params: { id },
+    body: { version, guests: 2 },
+  });
+  await screen.findByText("2 of 10");
+
+  await tap("More guests");
+  standIn.loseNextReply();
+  await tap("Save");
+  await pass(5000);
+  expect(screen.queryByText("Edit booking")).toBeNull();
+  expect(screen.getByText("3 guests · bareboat")).toBeOnTheScreen();
+
+  // Confirming is a second write, which waits for another tap.
+  await tap("More actions");
+  await tap(/Edit or move/);
+  await tap("More guests");
+  await tap("Price", "tab");
+  await tap("Confirmed");
+  standIn.loseNextReply();
+  await tap("Save");
+  await pass(5000);
+  expect(screen.queryByText("Changed on another device")).toBeNull();
+  await fill("Discount", "10");
+  await tap("Save");
+  await screen.findByText("Option confirmed");
+  expect(await api.call("getBooking", { params: { id } })).toMatchObject({
+    guests: 4,
+    total: 5040,
   });
 });
 

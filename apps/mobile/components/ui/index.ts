@@ -13,6 +13,7 @@ export * from "./icon";
 export * from "./layout";
 export * from "./list";
 export * from "./month-grid";
+export * from "./month-list";
 export * from "./notice";
 export * from "./overlays/date-sheet";
 export * from "./overlays/menu-sheet";

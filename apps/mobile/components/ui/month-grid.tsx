@@ -17,6 +17,7 @@ import {
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { common } from "@/lib/strings/common";
+import { shortWeekdayName } from "@/lib/strings/labels";
 import { IconButton } from "./button";
 import { selectedState } from "./chip";
 import { themedStyles, usePalette } from "./styles";
@@ -25,8 +26,7 @@ import { Text } from "./text";
 
 const MONDAY = 1;
 const DAYS = [0, 1, 2, 3, 4, 5, 6];
-// Always six, so that the arrows stay under the thumb from month to month.
-const WEEKS = [0, 1, 2, 3, 4, 5];
+export const WEEK_HEIGHT = TOUCH_TARGET + 2;
 
 type BarKind = keyof Palette["bars"];
 
@@ -41,9 +41,8 @@ export interface DayMark {
   note?: string;
 }
 
-export interface MonthGridProps {
+export interface MonthDaysProps {
   month: PlainMonth;
-  onMonthChange: (month: PlainMonth) => void;
   onSelect: (date: PlainDate) => void;
   /** The chosen day, or the first of a range. */
   start?: PlainDate | null;
@@ -52,14 +51,25 @@ export interface MonthGridProps {
   markOf?: (date: PlainDate) => DayMark | undefined;
 }
 
+export interface MonthGridProps extends MonthDaysProps {
+  onMonthChange: (month: PlainMonth) => void;
+}
+
+/** The Monday of each week that a month touches. */
+export function weeksOf(month: PlainMonth): PlainDate[] {
+  const { startDate, endDate } = monthRange(month);
+  return [0, 7, 14, 21, 28, 35]
+    .map((days) => addDays(weekStartOf(startDate, MONDAY), days))
+    .filter((monday) => monday < endDate);
+}
+
+/** One month at a time, with arrows. */
 export function MonthGrid({
-  month,
   onMonthChange,
   ...days
 }: MonthGridProps): ReactElement {
   const styles = useStyles();
-  const first = monthRange(month).startDate;
-  const corner = weekStartOf(first, MONDAY);
+  const { month } = days;
   const step = (months: number) => () =>
     onMonthChange(addMonths(month, months));
   return (
@@ -78,7 +88,7 @@ export function MonthGrid({
           onPress={step(-1)}
         />
         <Text strong align="center" aria-live="polite" style={styles.share}>
-          {formatDate(first, "MMMM yyyy")}
+          {formatDate(`${month}-01`, "MMMM yyyy")}
         </Text>
         <IconButton
           variant="link"
@@ -93,22 +103,40 @@ export function MonthGrid({
           onPress={step(12)}
         />
       </View>
-      <View aria-hidden style={styles.week}>
-        {DAYS.map((day) => (
-          <Text
-            key={day}
-            variant="label"
-            align="center"
-            maxFontSizeMultiplier={1.3}
-            style={styles.share}
-          >
-            {formatDate(addDays(corner, day), "EEE")}
-          </Text>
-        ))}
+      <WeekdayNames />
+      <View style={styles.sixWeeks}>
+        <MonthDays {...days} />
       </View>
-      {WEEKS.map((week) => (
-        <View key={week} style={styles.week}>
-          {DAYS.map((day) => addDays(corner, week * 7 + day)).map((date) =>
+    </View>
+  );
+}
+
+export function WeekdayNames(): ReactElement {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={styles.week}>
+      {DAYS.map((day) => (
+        <Text
+          key={day}
+          variant="label"
+          align="center"
+          maxFontSizeMultiplier={1.3}
+          style={styles.share}
+        >
+          {shortWeekdayName((MONDAY + day) % 7)}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+export function MonthDays({ month, ...days }: MonthDaysProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <>
+      {weeksOf(month).map((monday) => (
+        <View key={monday} style={styles.week}>
+          {DAYS.map((day) => addDays(monday, day)).map((date) =>
             monthOf(date) === month ? (
               <Day key={date} date={date} {...days} />
             ) : (
@@ -117,7 +145,7 @@ export function MonthGrid({
           )}
         </View>
       ))}
-    </View>
+    </>
   );
 }
 
@@ -128,7 +156,7 @@ function Day({
   today,
   markOf,
   onSelect,
-}: Omit<MonthGridProps, "month" | "onMonthChange"> & {
+}: Omit<MonthDaysProps, "month"> & {
   date: PlainDate;
 }): ReactElement {
   const styles = useStyles();
@@ -176,9 +204,11 @@ function Day({
 
 const useStyles = themedStyles((colors) => ({
   head: { flexDirection: "row", alignItems: "center", marginBottom: space.xs },
+  // So that the arrows stay under the thumb from month to month.
+  sixWeeks: { height: 6 * WEEK_HEIGHT },
   week: { flexDirection: "row" },
   share: { flex: 1 },
-  day: { flex: 1, height: TOUCH_TARGET + 2, paddingTop: 2, gap: 2 },
+  day: { flex: 1, height: WEEK_HEIGHT, paddingTop: 2, gap: 2 },
   face: {
     flex: 1,
     marginHorizontal: 1,

@@ -16,6 +16,7 @@ import { Keyboard, type ScrollView } from "react-native";
 import { Button, Screen, toast } from "@/components/ui";
 import { useSubmit } from "@/lib/forms";
 import { bookingForm as text } from "@/lib/strings/booking-form";
+import { unbroken } from "@/lib/unbroken";
 import { useFormat } from "@/lib/use-format";
 import { BlockFields, CharterStep } from "./charter-step";
 import { ClashNotice } from "./clash-notice";
@@ -106,6 +107,10 @@ export function BookingForm({
     goTo(firstStepWith(Object.keys(errors))),
   );
 
+  // Back retraces the steps taken since the form opened. An edit has no order.
+  const index = steps.indexOf(step);
+  const retraces = !booking && stepped && index > steps.indexOf(firstStep);
+
   const parts = { form, company, charter, booking };
   const titles = booking
     ? { charter: text.editTitle, block: text.editBlockTitle }
@@ -113,11 +118,11 @@ export function BookingForm({
   // Past the first step, this is the only reminder of what is being booked.
   const subject =
     step !== "charter" && charter.yacht
-      ? `${charter.yacht.name}, ${format.range(charter.dates)}`
+      ? `${charter.yacht.name}, ${unbroken(format.range(charter.dates))}`
       : text.steps[step];
   const progress = isBlock
     ? text.blockSubtitle
-    : text.stepOf(steps.indexOf(step) + 1, steps.length, subject);
+    : text.stepOf(index + 1, steps.length, subject);
   return (
     <Screen
       title={isBlock ? titles.block : titles.charter}
@@ -126,6 +131,7 @@ export function BookingForm({
           ? [booking.reference, booking.clientName].filter(Boolean).join(" · ")
           : progress
       }
+      back={retraces ? () => goTo(steps[index - 1]) : true}
       actions={
         !booking &&
         (isBlock || step === "charter") && (

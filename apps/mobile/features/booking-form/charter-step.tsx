@@ -1,5 +1,7 @@
+import { space } from "@yacht-charter/theme";
 import type { ReactElement } from "react";
 import { useFormState, useWatch } from "react-hook-form";
+import { StyleSheet, View } from "react-native";
 import {
   Notice,
   Split,
@@ -19,8 +21,9 @@ import { YachtField } from "./yacht-field";
 
 function YachtAndDates({
   labels,
+  times,
   ...props
-}: StepProps & Pick<StayPickerProps, "labels">): ReactElement {
+}: StepProps & Pick<StayPickerProps, "labels" | "times">): ReactElement {
   const { form, charter, booking } = props;
   const { errors } = useFormState({
     control: form.control,
@@ -35,6 +38,7 @@ function YachtAndDates({
         onChange={charter.move}
         bookingId={booking?.id}
         labels={labels}
+        times={times}
         errors={{
           startDate: errors.startDate?.message,
           endDate: errors.endDate?.message,
@@ -65,26 +69,36 @@ export function BlockFields(props: StepProps): ReactElement {
 export function CharterStep(props: StepProps): ReactElement {
   const { control } = props.form;
   const { yacht, clash } = props.charter;
-  const guests = useWatch({ control, name: "guests" });
+  const [guests, checkIn, checkOut] = useWatch({
+    control,
+    name: ["guests", "checkInTime", "checkOutTime"],
+  });
   const port = { control, kind: "name", placeholder: yacht?.base } as const;
   return (
     <>
-      <YachtAndDates {...props} />
+      <YachtAndDates
+        {...props}
+        times={{ startDate: checkIn, endDate: checkOut }}
+      />
       {!clash && (
         <CharterHints {...props} kinds={["start_passed", "off_changeover"]} />
       )}
       <ListPriceOffer {...props} onlyAfterMove />
-      <Split>
-        <StepperField
-          control={control}
-          name="guests"
-          label={text.guests}
-          min={1}
-          max={yacht?.berths}
-          suffix={yacht && text.ofBerths(yacht.berths)}
-        />
-        <SwitchField control={control} name="skipper" label={text.skipper} />
-      </Split>
+      <View style={styles.party}>
+        <View style={styles.guests}>
+          <StepperField
+            control={control}
+            name="guests"
+            label={text.guests}
+            min={1}
+            max={yacht?.berths}
+            suffix={yacht && text.ofBerths(yacht.berths)}
+          />
+        </View>
+        <View style={styles.skipper}>
+          <SwitchField control={control} name="skipper" label={text.skipper} />
+        </View>
+      </View>
       {yacht && guests > yacht.berths && (
         <Notice
           tone="danger"
@@ -109,3 +123,10 @@ export function CharterStep(props: StepProps): ReactElement {
     </>
   );
 }
+
+// "12 of 12" and its two buttons need more than half of a small phone.
+const styles = StyleSheet.create({
+  party: { flexDirection: "row", gap: space.sm },
+  guests: { flex: 5 },
+  skipper: { flex: 4 },
+});

@@ -2,14 +2,13 @@ import { OfflineError } from "@yacht-charter/client";
 import type { BookingSummary, YachtStay } from "@yacht-charter/protocol";
 import { Refusal } from "@yacht-charter/rules";
 import { Redirect, router, useLocalSearchParams } from "expo-router";
-import { useState, type ReactElement } from "react";
+import { useRef, type ReactElement } from "react";
 import {
   EmptyState,
   Notice,
   QueryFallback,
   Screen,
   toast,
-  useLeaveGuard,
 } from "@/components/ui";
 import { useApiMutation } from "@/lib/api";
 import { useMembership } from "@/lib/session";
@@ -18,8 +17,10 @@ import { useToday } from "@/lib/use-today";
 import { BookingForm } from "./booking-form";
 import { bookingLinkSchema, type BookingLink } from "./booking-link";
 import type { CheckedValues } from "./form-values";
+import { LeaveGuard, type Leave } from "./leave-guard";
 import { startingValues } from "./starting-values";
 import { useBookingForm } from "./use-booking-form";
+import { useCompanyDefaults } from "./use-company-defaults";
 import { useFormSources, type FormSources } from "./use-form-sources";
 
 export function NewBookingScreen(): ReactElement {
@@ -58,19 +59,18 @@ function NewBookingForm({
 }: FormSources & { link: BookingLink }): ReactElement {
   const today = useToday();
   const fleet = yachts.filter((yacht) => yacht.active);
-  const [starting] = useState(() =>
-    startingValues(link, { company, fleet, today, original }),
-  );
+  const starting = startingValues(link, { company, fleet, today, original });
   const form = useBookingForm(starting);
-  const leave = useLeaveGuard(form.formState.isDirty);
+  useCompanyDefaults(form, company, starting);
+  const leave = useRef<Leave>(null);
   const create = useApiMutation("createBooking");
   const open = ({ id }: Pick<BookingSummary, "id">): void =>
-    leave(() => router.replace(`/bookings/${id}`));
+    leave.current?.(() => router.replace(`/bookings/${id}`));
 
   async function save(body: CheckedValues): Promise<void> {
     const saved = await create.mutateAsync({ body });
     toast(text.saved[body.status]);
-    if (body.status === "blocked") leave();
+    if (body.status === "blocked") leave.current?.();
     else open(saved);
   }
 
@@ -85,26 +85,29 @@ function NewBookingForm({
 
   const { error } = create;
   return (
-    <BookingForm
-      form={form}
-      company={company}
-      fleet={fleet}
-      firstStep={starting.yachtId ? link.step : undefined}
-      isOwn={isOwn}
-      save={save}
-      hidesError={isAlreadySaved}
-      notice={
-        isAlreadySaved(error) && (
-          <Notice
-            tone="danger"
-            message={error.message}
-            action={{
-              label: text.openSaved,
-              onPress: () => open(error.details.saved as BookingSummary),
-            }}
-          />
-        )
-      }
-    />
+    <>
+      <LeaveGuard form={form} ref={leave} />
+      <BookingForm
+        form={form}
+        company={company}
+        fleet={fleet}
+        firstStep={starting.yachtId ? link.step : undefined}
+        isOwn={isOwn}
+        save={save}
+        hidesError={isAlreadySaved}
+        notice={
+          isAlreadySaved(error) && (
+            <Notice
+              tone="danger"
+              message={error.message}
+              action={{
+                label: text.openSaved,
+                onPress: () => open(error.details.saved as BookingSummary),
+              }}
+            />
+          )
+        }
+      />
+    </>
   );
 }

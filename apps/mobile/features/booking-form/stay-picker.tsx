@@ -24,11 +24,14 @@ export interface StayPickerProps {
   errors?: Partial<Record<StayEnd, string>>;
   /** In place of Embark and Disembark. */
   labels?: Record<StayEnd, string>;
+  /** Of check-in and check-out. */
+  times?: Record<StayEnd, string>;
 }
 
 /** The first and last day of a stay, with shortcuts for whole weeks. It never gives an end before the start. */
 export function StayPicker({
   errors,
+  times,
   labels = text.ends,
   ...stay
 }: StayPickerProps): ReactElement {
@@ -45,7 +48,7 @@ export function StayPicker({
         {(["startDate", "endDate"] as const).map((end) => (
           <PressField
             key={end}
-            label={labels[end]}
+            label={times ? `${labels[end]} · ${times[end]}` : labels[end]}
             icon="calendar-outline"
             value={written(value[end])}
             error={errors?.[end]}

@@ -1,32 +1,29 @@
 import {
   addDays,
-  describeClash,
   findClash,
-  holdsNight,
   monthOf,
   nightsOf,
-  weekdayOf,
   type DateRange,
   type PlainDate,
   type Yacht,
 } from "@yacht-charter/rules";
 import { space } from "@yacht-charter/theme";
-import { useState, type ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { type ReactElement } from "react";
+import { View } from "react-native";
 import {
   Button,
-  ChipRow,
   Inline,
-  MonthGrid,
+  MonthList,
   Sheet,
   Text,
-  usePalette,
-  type DayMark,
+  themedStyles,
 } from "@/components/ui";
 import { common } from "@/lib/strings/common";
 import { stayPicker as text } from "@/lib/strings/stay-picker";
 import { useFormat } from "@/lib/use-format";
 import { useToday } from "@/lib/use-today";
+import { clashMessage } from "./clash-notice";
+import { StayLegend, StayMonth } from "./stay-month";
 import { useYachtStays } from "./use-yacht-stays";
 import { WeekChips } from "./week-chips";
 
@@ -56,29 +53,14 @@ export function StaySheet({
 }: StaySheetProps): ReactElement {
   const format = useFormat();
   const today = useToday();
-  const [month, setMonth] = useState(monthOf(value[picking]));
-  const { stays, state } = useYachtStays(yacht?.id, month, bookingId);
+  const styles = useStyles();
+  const { stays, state } = useYachtStays(
+    yacht?.id,
+    monthOf(value.startDate),
+    bookingId,
+  );
   const clash = yacht && findClash(stays, { ...value, yachtId: yacht.id });
   const close = (): void => onPickingChange(undefined);
-
-  function holderOf(night: PlainDate): DayMark["night"] {
-    const status = stays.find((stay) => holdsNight(stay, night))?.status;
-    return status === "booked" ? "confirmed" : status;
-  }
-
-  function markOf(date: PlainDate): DayMark {
-    const night = holderOf(date);
-    const emphasis = weekdayOf(date) === yacht?.changeoverDay;
-    return {
-      morning: holderOf(addDays(date, -1)),
-      night,
-      emphasis,
-      disabled: min !== undefined && date < min,
-      note: [night && text.taken[night], emphasis && text.changeover]
-        .filter(Boolean)
-        .join(", "),
-    };
-  }
 
   function pick(date: PlainDate): void {
     const isEnd = picking === "endDate" && date > value.startDate;
@@ -95,6 +77,7 @@ export function StaySheet({
       title={text.title}
       subtitle={`${labels[picking]}: ${text.prompts[picking].toLowerCase()}`}
       onClose={close}
+      scroll={false}
       footer={
         <>
           <View aria-live="polite" style={styles.summary}>
@@ -108,7 +91,7 @@ export function StaySheet({
               numberOfLines={2}
               style={styles.remark}
             >
-              {clash && describeClash(clash)}
+              {clash && clashMessage(clash)}
               {yacht && state === "loading" && text.checking}
               {yacht && state === "unknown" && text.unknown}
             </Text>
@@ -117,46 +100,41 @@ export function StaySheet({
         </>
       }
     >
-      <MonthGrid
-        month={month}
-        onMonthChange={setMonth}
-        start={value.startDate}
-        end={value.endDate}
-        today={today}
-        markOf={markOf}
-        onSelect={pick}
-      />
-      {yacht && <Legend changeoverDay={yacht.changeoverDay} />}
-      <ChipRow wrap>
-        <WeekChips value={value} onChange={onChange} />
-      </ChipRow>
+      <MonthList opensOn={value.startDate} min={min}>
+        {(month) => (
+          <StayMonth
+            {...{ month, yacht, bookingId, min, today }}
+            start={value.startDate}
+            end={value.endDate}
+            onSelect={pick}
+          />
+        )}
+      </MonthList>
+      <View style={styles.panel}>
+        <Inline wrap spread gap="xs">
+          <Inline>
+            <WeekChips value={value} onChange={onChange} />
+          </Inline>
+          {yacht && (
+            <Text variant="caption" strong color="accent">
+              {text.changeoverOn(yacht.changeoverDay)}
+            </Text>
+          )}
+        </Inline>
+        {yacht && <StayLegend />}
+      </View>
     </Sheet>
   );
 }
 
-function Legend({ changeoverDay }: { changeoverDay: number }): ReactElement {
-  const { bars } = usePalette();
-  return (
-    <Inline wrap spread gap="xs">
-      <Inline>
-        {(["confirmed", "option", "blocked"] as const).map((kind) => (
-          <Inline key={kind} gap="xs">
-            <View
-              style={[styles.swatch, { backgroundColor: bars[kind].fill }]}
-            />
-            <Text variant="caption">{text.taken[kind]}</Text>
-          </Inline>
-        ))}
-      </Inline>
-      <Text variant="caption" strong color="accent">
-        {text.changeoverOn(changeoverDay)}
-      </Text>
-    </Inline>
-  );
-}
-
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   summary: { flex: 1 },
   remark: { minHeight: 36 },
-  swatch: { width: space.md, height: space.xs },
-});
+  panel: {
+    paddingHorizontal: space.lg,
+    paddingTop: space.xs,
+    paddingBottom: space.sm,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
+}));

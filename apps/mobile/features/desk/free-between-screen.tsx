@@ -188,6 +188,7 @@ function FreeBetween({ yachts }: { yachts: Yacht[] }): ReactElement {
       />
       {picking === "startDate" && (
         <DateSheet
+          scrolling
           title={text.startDate}
           value={startDate}
           min={booking.earliest}
@@ -197,6 +198,7 @@ function FreeBetween({ yachts }: { yachts: Yacht[] }): ReactElement {
       )}
       {picking === "endDate" && (
         <DateSheet
+          scrolling
           title={text.endDate}
           value={endDate}
           min={addDays(startDate, 1)}

@@ -31,6 +31,11 @@ export const bookingForm = {
   chooseYacht: "Choose a yacht.",
   formerYacht: "No longer in the fleet",
   berths: (count: number): string => countOf(count, "berth"),
+  availability: {
+    free: (range: string, price: string): string => `Free ${range} · ${price}`,
+    taken: (range: string): string => `Taken ${range}`,
+    unchecked: (range: string): string => `Not checked for ${range}`,
+  },
   blockEnds: { startDate: "From", endDate: "Until" },
   blockReason: "Reason",
   blockReasonHint: "Only your team sees it. Agents see the dates as booked.",
@@ -58,6 +63,7 @@ export const bookingForm = {
   },
 
   taken: (yacht: string): string => `${yacht} is taken on these dates`,
+  openClash: (reference: string): string => `Open ${reference}`,
   notSaved: "Not saved: the dates are taken",
   seeAlternatives: "See what is free",
   freeInstead: "Free instead",
@@ -90,7 +96,8 @@ export const bookingForm = {
 
   status: "Status",
   expiry: "Option expires",
-  expiryZone: (zone: string): string => `${zone.replaceAll("_", " ")} time`,
+  expiryZone: (zone: string): string =>
+    `${zone.replace(/.*\//, "").replaceAll("_", " ")} time`,
   expiryTime: "Time",
   expiryPassed: "Choose a moment in the future.",
   expiryShortcuts: [
@@ -112,7 +119,7 @@ export const bookingForm = {
   basePrice: "Base price",
   discount: "Discount",
   listPrice: (price: string): string =>
-    `The list price for this stay is ${price}. Your own price is kept.`,
+    `The list price for this stay is ${price}. The price you set is kept.`,
   useListPrice: "Use the list price",
   extraTooLarge: "One of the extras comes to too large an amount.",
   noExtras: "None yet. Those you often sell can be listed in Settings.",

@@ -14,6 +14,7 @@ export const stayPicker = {
   changeover: "changeover day",
   changeoverOn: (day: number): string => `Changeover: ${weekdayName(day)}`,
   taken: { confirmed: "Booked", option: "Option", blocked: "Blocked" },
+  month: { loading: "Loading…", unknown: "Not loaded" },
   checking: "Looking up the taken nights…",
   unknown: "The taken nights did not load, so these dates may not be free.",
 };

@@ -1,7 +1,8 @@
 import { monthOf, type PlainDate } from "@yacht-charter/rules";
 import { useState, type ReactElement } from "react";
 import { useToday } from "@/lib/use-today";
-import { MonthGrid } from "../month-grid";
+import { MonthDays, MonthGrid } from "../month-grid";
+import { MonthList } from "../month-list";
 import { Sheet } from "./sheet";
 
 export interface DateSheetProps {
@@ -9,6 +10,8 @@ export interface DateSheetProps {
   value?: PlainDate | null;
   min?: PlainDate;
   max?: PlainDate;
+  /** Lists the months, for a date that may be a season away. */
+  scrolling?: boolean;
   onSelect: (date: PlainDate) => void;
   /** Also called after a choice. */
   onClose: () => void;
@@ -19,26 +22,33 @@ export function DateSheet({
   value,
   min,
   max,
+  scrolling,
   onSelect,
   onClose,
 }: DateSheetProps): ReactElement {
   const today = useToday();
-  const [month, setMonth] = useState(monthOf(value || min || today));
+  const opensOn = value || min || today;
+  const [month, setMonth] = useState(monthOf(opensOn));
+  const days = {
+    start: value,
+    today,
+    markOf: (date: PlainDate) => ({
+      disabled: Boolean((min && date < min) || (max && date > max)),
+    }),
+    onSelect: (date: PlainDate) => {
+      onClose();
+      onSelect(date);
+    },
+  };
   return (
-    <Sheet title={title} onClose={onClose}>
-      <MonthGrid
-        month={month}
-        onMonthChange={setMonth}
-        start={value}
-        today={today}
-        markOf={(date) => ({
-          disabled: Boolean((min && date < min) || (max && date > max)),
-        })}
-        onSelect={(date) => {
-          onClose();
-          onSelect(date);
-        }}
-      />
+    <Sheet title={title} onClose={onClose} scroll={!scrolling}>
+      {scrolling ? (
+        <MonthList opensOn={opensOn} min={min}>
+          {(listed) => <MonthDays {...days} month={listed} />}
+        </MonthList>
+      ) : (
+        <MonthGrid {...days} month={month} onMonthChange={setMonth} />
+      )}
     </Sheet>
   );
 }
