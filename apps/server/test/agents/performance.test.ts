@@ -117,11 +117,27 @@ describe("figures", () => {
   test("over a random history, each figure equals the bookings that it lists, and both follow the rules", async () => {
     const { owner, params, sell, confirm, cancel, figures } =
       await agency(server);
+    const edit =
+      (changes) =>
+      ({ id, version }) =>
+        owner.api.call("editBooking", {
+          params: { id },
+          body: { version, ...changes },
+        });
+    const rival = await newAgent(server, owner, { name: "Rival" });
     const stories = fc.sample(
       fc.record({
+        direct: fc.constantFrom(false, false, false, true),
         cents: fc.integer({ min: 100_000, max: 2_000_000 }),
         status: fc.constantFrom("option", "confirmed"),
-        fate: fc.subarray([confirm, cancel]),
+        fate: fc.subarray([
+          confirm,
+          edit({ agentLinkId: rival.agentLinkId }),
+          edit({ basePrice: 20_000.01 }),
+          edit({ agentLinkId: null }),
+          edit({ agentLinkId: params.id, commissionPct: 7.5 }),
+          cancel,
+        ]),
       }),
       { seed: 5, numRuns: 36 },
     );
@@ -129,15 +145,15 @@ describe("figures", () => {
     const passDays = (days) =>
       server.clock.set(`${(day = addDays(day, days))}T09:00:00Z`);
     const bookings = [];
-    for (const { cents, status, fate } of stories) {
+    for (const { direct, cents, status, fate } of stories) {
       passDays(9);
       let booking = await sell(cents / 100, {
         status,
-        commissionPct: 12.35,
+        ...(direct ? { agentLinkId: null } : { commissionPct: 12.35 }),
         optionExpiresAt: "2030-01-01T00:00:00Z",
       });
       for (const step of fate) {
-        passDays(4);
+        passDays(2);
         booking = await step(booking);
       }
       bookings.push(booking);
@@ -156,10 +172,13 @@ describe("figures", () => {
       } while (cursor);
       return ids.sort();
     }
-    const within = (group, period) =>
-      bookings.filter((booking) => isInGroup(group, period, booking));
-    const valueOf = (group, period, amount = "total") =>
-      sum(within(group, period).map((booking) => booking[amount]));
+    const within = (group, period, seller = params.id) =>
+      bookings.filter(
+        (booking) =>
+          booking.agentLinkId === seller && isInGroup(group, period, booking),
+      );
+    const valueOf = (group, period, amount = "total", seller = params.id) =>
+      sum(within(group, period, seller).map((booking) => booking[amount]));
 
     for (const group of bookingGroups)
       expect(within(group, {}), group).not.toEqual([]);
@@ -169,6 +188,8 @@ describe("figures", () => {
       { from: onABookingsDay },
       { to: onABookingsDay },
       { from: "2026-04-01", to: "2026-09-30" },
+      { from: "2026-01-01", to: "2026-12-31" },
+      { from: "2027-01-01" },
     ]) {
       const count = (group) => within(group, period).length;
       expect(await figures(period)).toMatchObject({
@@ -185,6 +206,11 @@ describe("figures", () => {
           bookedValue: valueOf("confirmed", periodOfMonth(month)),
         })),
       });
+      const { items, direct } = await owner.api.call("listAgents", {
+        query: period,
+      });
+      for (const { id = null, bookedValue } of [...items, direct])
+        expect(bookedValue).toBe(valueOf("confirmed", period, "total", id));
       for (const group of bookingGroups)
         expect(await listed({ ...period, group })).toEqual(
           within(group, period)

@@ -17,8 +17,10 @@ const columnSum = (rows, name) => sum(rows.map((row) => Number(row[name])));
 test("a statement gives base, rate and amount for each booking, and adds up to the cent", async () => {
   const { owner, agent, params, sell, cancel, pay, reverse, figures } =
     await agency(server, { name: "Plavi Obzor Čačić" });
+  server.clock.set("2026-12-31T09:00:00Z");
+  await sell(3000);
   server.clock.set("2027-02-15T09:00:00Z");
-  await sell(9000, { clientName: "February" });
+  await sell(6000, { clientName: "February" });
   await pay(400, "2027-02-15");
 
   server.clock.set("2027-03-10T09:00:00Z");
@@ -45,8 +47,8 @@ test("a statement gives base, rate and amount for each booking, and adds up to t
   for (const line of [
     "Commission statement",
     "Plavi Obzor Čačić",
-    "B-0002 Đurđica Čačić €1,000.05 €1,000.05 10% €100.01",
-    "B-0004 Novak €10,950.00 €9,557.52 12.5% €1,194.69",
+    "B-0003 Đurđica Čačić €1,000.05 €1,000.05 10% €100.01",
+    "B-0005 Novak €10,950.00 €9,557.52 12.5% €1,194.69",
     "Charter price less tax",
     "Total 3 bookings €12,950.10 €1,394.71",
     "Payout, SEPA 42 €700.00",
@@ -61,7 +63,7 @@ test("a statement gives base, rate and amount for each booking, and adds up to t
   const rows = rowsOf(await agent.api.call("getStatementCsv", request));
   expect(rows[2]).toMatchObject({
     Date: "2027-03-10",
-    Reference: "B-0004",
+    Reference: "B-0005",
     "Commission on": "Charter price less tax",
     Base: "9557.52",
     "Rate %": "12.5",

@@ -55,6 +55,11 @@ function aYearBefore(date: PlainDate): PlainDate {
     : `${month}${date.slice(7)}`;
 }
 
+export interface ComparedPeriods {
+  current: ClosedPeriod;
+  previous: ClosedPeriod;
+}
+
 /**
  * The two periods behind "against a year before". Both stop at today's date, so that a year in
  * progress is not held against a whole one. All time has no year before it: the chart's months stand in.
@@ -62,7 +67,7 @@ function aYearBefore(date: PlainDate): PlainDate {
 export function comparedPeriods(
   { from, to }: ReportPeriod,
   today: PlainDate,
-): { current: ClosedPeriod; previous: ClosedPeriod } {
+): ComparedPeriods {
   const end = earlier(to ?? today, today);
   const start = from ?? chartPeriod(end).from;
   const current = { from: start, to: start > end ? (to ?? start) : end };

@@ -25,3 +25,14 @@ export function boundsOf({
 }: ReportPeriod): ClosedPeriod {
   return { from, to };
 }
+
+/** The two places where agents' bookings can be added up. They have the same columns. */
+const EACH_BOOKING = "(SELECT 1 AS bookings, * FROM bookings) counted";
+export const EACH_YEAR = "agent_year_sums counted";
+
+/** Whole years, and so all time, are added up already. */
+export function sourceFor({ from, to }: ReportPeriod): string {
+  const wholeYears =
+    (!from || from.endsWith("-01-01")) && (!to || to.endsWith("-12-31"));
+  return wholeYears ? EACH_YEAR : EACH_BOOKING;
+}

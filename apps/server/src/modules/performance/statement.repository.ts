@@ -8,10 +8,11 @@ import {
 } from "@yacht-charter/rules";
 import type { Sql } from "../../common/database/sql.ts";
 import { bookingsTable, payoutsTable } from "../../common/database/tables.ts";
-import { boundsOf, DATED_GROUPS } from "./booking-groups.ts";
+import { boundsOf, DATED_GROUPS, EACH_YEAR } from "./booking-groups.ts";
 
-const SOLD = `b.company_id = $1 AND b.agent_link_id = $2 AND b.${DATED_GROUPS.confirmed.holds}`;
-const PAID = "company_id = $1 AND agent_link_id = $2";
+const OF_AGENT = "company_id = $1 AND agent_link_id = $2";
+const SOLD = `${OF_AGENT} AND ${DATED_GROUPS.confirmed.holds}`;
+const YEAR_START = "date_trunc('year', $3::date::timestamp)::date";
 
 // One statement, so that the lines and the balance come from the same moment.
 const STATEMENT = `
@@ -24,16 +25,17 @@ const STATEMENT = `
     ) line
   ) AS bookings, (
     SELECT coalesce(json_agg(line), '[]') FROM (
-      SELECT ${payoutsTable.columns()} FROM payouts WHERE ${PAID} AND date BETWEEN $3 AND $4
+      SELECT ${payoutsTable.columns()} FROM payouts WHERE ${OF_AGENT} AND date BETWEEN $3 AND $4
       ORDER BY date, id
     ) line
   ) AS payouts,
-  (SELECT coalesce(sum(commission), 0) FROM bookings b WHERE ${SOLD} AND confirmed_on < $3)
-    - (SELECT coalesce(sum(amount), 0) FROM payouts WHERE ${PAID} AND date < $3) AS "owedBefore"`;
+  (SELECT coalesce(sum(commission), 0) FROM ${EACH_YEAR} WHERE ${SOLD} AND confirmed_on < ${YEAR_START})
+    + (SELECT coalesce(sum(commission), 0) FROM bookings WHERE ${SOLD} AND confirmed_on >= ${YEAR_START} AND confirmed_on < $3)
+    - (SELECT coalesce(sum(amount), 0) FROM payouts WHERE ${OF_AGENT} AND date < $3) AS "owedBefore"`;
 
 const LINE_COUNT = `
-  SELECT (SELECT count(*) FROM bookings b WHERE ${SOLD} AND confirmed_on BETWEEN $3 AND $4)
-    + (SELECT count(*) FROM payouts WHERE ${PAID} AND date BETWEEN $3 AND $4) AS count`;
+  SELECT (SELECT count(*) FROM bookings WHERE ${SOLD} AND confirmed_on BETWEEN $3 AND $4)
+    + (SELECT count(*) FROM payouts WHERE ${OF_AGENT} AND date BETWEEN $3 AND $4) AS count`;
 
 function valuesOf(link: AgentLink, period: ReportPeriod): string[] {
   const { from, to } = boundsOf(period);
