@@ -63,12 +63,19 @@ async function busyCompany() {
 
 test("the invitation's mail links to the app, and only the invited address can accept", async () => {
   const owner = await server.operator();
-  const { email, delivery } = await owner.api.call("inviteMember", {
-    body: { email: " Ana+Desk@Example.com " },
-  });
+  const invite = () =>
+    owner.api.call("inviteMember", {
+      idempotencyKey: "invitation",
+      body: { email: " Ana+Desk@Example.com " },
+    });
+  const { email, delivery } = await invite();
   expect([email, delivery]).toEqual(["ana+desk@example.com", "email"]);
   const mail = await server.mailbox.take(email, /Adria Sails/);
   expect(mail.text).toContain("/app/invitation?email=ana%2Bdesk%40example.com");
+  // A second mail would fail, and the reply would say so.
+  server.mailbox.behaviour = "refuse";
+  expect((await invite()).delivery).toBe("email");
+  server.mailbox.behaviour = "accept";
 
   const companiesOf = async (address) =>
     (await (await server.signIn(address)).api.call("getMe")).companies;

@@ -7,8 +7,9 @@ import { agency } from "./agency.ts";
 
 const server = useServer();
 
-const invite = (owner, email, terms = {}) =>
+const invite = (owner, email, terms = {}, idempotencyKey?) =>
   owner.api.call("inviteAgent", {
+    idempotencyKey,
     body: { email, defaultCommissionPct: 12.5, ...terms },
   });
 const statuses = async (owner) =>
@@ -62,12 +63,14 @@ describe("invitations", () => {
     expect(await companiesOf(agent)).toHaveLength(1);
   });
 
-  test("stay when the mail fails, and the reply says so", async () => {
+  test("stay when the mail fails, and the reply says so, to a repeat too", async () => {
     const owner = await server.operator();
     server.mailbox.behaviour = "refuse";
-    const { email, delivery } = await invite(owner, inventedEmail());
-    expect(delivery).toBe("failed");
+    const email = inventedEmail();
+    const first = await invite(owner, email, {}, "invitation");
+    expect(first.delivery).toBe("failed");
     server.mailbox.behaviour = "accept";
+    expect(await invite(owner, email, {}, "invitation")).toEqual(first);
     expect(await companiesOf(await server.signIn(email))).toHaveLength(1);
   });
 

@@ -3,6 +3,7 @@ import {
   agentLinkSchema,
   bookingGroups,
   commissionBases,
+  deliverySchema,
   payoutSchema,
   rankedAgentSchema,
   salesSchema,
@@ -88,9 +89,7 @@ export const agentRoutes = {
       email: field.email,
       defaultCommissionPct: field.percent,
     }),
-    reply: agentLinkSchema.extend({
-      delivery: z.enum(["email", "terminal", "failed"]),
-    }),
+    reply: agentLinkSchema.extend({ delivery: deliverySchema }),
   },
   updateAgent: {
     method: "PATCH",

@@ -1,4 +1,8 @@
-import { memberRoles, memberSchema } from "@yacht-charter/rules";
+import {
+  deliverySchema,
+  memberRoles,
+  memberSchema,
+} from "@yacht-charter/rules";
 import * as z from "zod";
 import * as field from "../fields.ts";
 import { EVERY_ROLE, OWNERS, type RouteSpec } from "../route.ts";
@@ -21,9 +25,7 @@ export const memberRoutes = {
     access: OWNERS,
     creates: true,
     body: z.object({ email: field.email, role: role.default("staff") }),
-    reply: memberSchema.extend({
-      delivery: z.enum(["email", "terminal", "failed"]),
-    }),
+    reply: memberSchema.extend({ delivery: deliverySchema }),
   },
   changeMemberRole: {
     method: "PATCH",

@@ -32,19 +32,19 @@ export class AgentsService {
     );
   }
 
-  async invite(
+  invite(
     caller: Caller,
     invitation: AgentInvitation,
   ): Promise<RouteReply<"inviteAgent">> {
-    const link = await this.writes.run(caller, async (write) => {
-      const known = await this.links.lockAddress(write, invitation.email);
-      const invited = invitedLink(invitation, known, write.occasion);
-      this.links[known.link ? "update" : "insert"](write, invited);
-      write.announce(...agentAnnouncements(invited));
-      return invited;
-    });
-    const delivery = await this.invitations.send(caller, link.email, "agent");
-    return { ...link, delivery };
+    return this.invitations.invite(caller, "agent", (inviter) =>
+      this.writes.run(inviter, async (write) => {
+        const known = await this.links.lockAddress(write, invitation.email);
+        const invited = invitedLink(invitation, known, write.occasion);
+        this.links[known.link ? "update" : "insert"](write, invited);
+        write.announce(...agentAnnouncements(invited));
+        return invited;
+      }),
+    );
   }
 
   update(

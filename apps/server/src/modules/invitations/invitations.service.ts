@@ -4,6 +4,7 @@ import {
   INVITATION_DAYS,
   invitationCutoff,
   Refusal,
+  type Delivery,
   type Role,
 } from "@yacht-charter/rules";
 import type { Caller, SignedIn } from "../../common/access/caller.ts";
@@ -15,6 +16,7 @@ import {
   CompanyWrites,
   systemActor,
 } from "../../common/writes/company-writes.ts";
+import { MailClaims } from "../documents/mail-claims.ts";
 import { InvitationsRepository } from "./invitations.repository.ts";
 
 const INVITED_AS: Record<Role, string> = {
@@ -32,36 +34,24 @@ export class InvitationsService {
     private readonly database: Database,
     private readonly writes: CompanyWrites,
     private readonly mailer: Mailer,
+    private readonly claims: MailClaims,
     private readonly clock: Clock,
   ) {}
 
-  /** Call it after the commit. The invitation stands however the link was delivered, or if it was not. */
-  async send(
-    { company }: Caller,
-    email: string,
+  /**
+   * Saves an invitation, then sends its link. The request's key is stored only after that,
+   * so that a repeat hears what became of the mail and sends no other.
+   */
+  invite<Invited extends { email: string }>(
+    caller: Caller,
     role: Role,
-  ): Promise<"email" | "terminal" | "failed"> {
-    const path = `invitation?email=${encodeURIComponent(email)}`;
-    const webLink = `${publicUrl(this.settings)}/app/${path}`;
-    if (!this.mailer.isConfigured) {
-      console.log(`Invitation link for ${email}: ${webLink}`);
-      return "terminal";
-    }
-    try {
-      await this.mailer.sendFor(company, {
-        to: email,
-        subject: `${company.name} invites you to Yacht Charter`,
-        text: [
-          `${company.name} has invited you as ${INVITED_AS[role]}. To accept, sign in with this email address within ${INVITATION_DAYS} days.`,
-          `In a browser: ${webLink}`,
-          `In the app: yachtcharter://${path}`,
-        ].join("\n\n"),
-      });
-      return "email";
-    } catch (error) {
-      if (error instanceof Refusal) return "failed";
-      throw error;
-    }
+    save: (caller: Caller) => Promise<Invited>,
+  ): Promise<Invited & { delivery: Delivery }> {
+    return this.claims.once(caller, async () => {
+      const invited = await save({ ...caller, keyed: undefined });
+      const delivery = await this.send(caller, invited.email, role);
+      return this.writes.run(caller, async () => ({ ...invited, delivery }));
+    });
   }
 
   async acceptPending(user: SignedIn): Promise<void> {
@@ -87,5 +77,33 @@ export class InvitationsService {
         this.repository.expire(write, cutoff);
         write.announce(forOperators({ type: "access.changed" }));
       });
+  }
+
+  private async send(
+    { company }: Caller,
+    email: string,
+    role: Role,
+  ): Promise<Delivery> {
+    const path = `invitation?email=${encodeURIComponent(email)}`;
+    const webLink = `${publicUrl(this.settings)}/app/${path}`;
+    if (!this.mailer.isConfigured) {
+      console.log(`Invitation link for ${email}: ${webLink}`);
+      return "terminal";
+    }
+    try {
+      await this.mailer.sendFor(company, {
+        to: email,
+        subject: `${company.name} invites you to Yacht Charter`,
+        text: [
+          `${company.name} has invited you as ${INVITED_AS[role]}. To accept, sign in with this email address within ${INVITATION_DAYS} days.`,
+          `In a browser: ${webLink}`,
+          `In the app: yachtcharter://${path}`,
+        ].join("\n\n"),
+      });
+      return "email";
+    } catch (error) {
+      if (error instanceof Refusal) return "failed";
+      throw error;
+    }
   }
 }

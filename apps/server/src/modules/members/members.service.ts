@@ -41,21 +41,17 @@ export class MembersService {
     return orderedMembers(await this.members.list(this.database, company.id));
   }
 
-  async invite(
+  invite(
     caller: Caller,
     input: RouteBody<"inviteMember">,
   ): Promise<RouteReply<"inviteMember">> {
-    const member = await this.asOwner(caller, (write, members) => {
-      const invited = inviteMember(members, input, write.occasion);
-      this.members.save(write, invited);
-      return invited;
-    });
-    const delivery = await this.invitations.send(
-      caller,
-      member.email,
-      member.role,
+    return this.invitations.invite(caller, input.role, (inviter) =>
+      this.asOwner(inviter, (write, members) => {
+        const invited = inviteMember(members, input, write.occasion);
+        this.members.save(write, invited);
+        return invited;
+      }),
     );
-    return { ...member, delivery };
   }
 
   changeRole(caller: Caller, id: string, role: MemberRole): Promise<Member> {
