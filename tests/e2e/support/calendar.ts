@@ -45,3 +45,40 @@ export async function swipe(
   });
   await device.detach();
 }
+
+// Page scripts are text, since the benchmark's TypeScript runner adds helpers that a page does not have.
+export const SCROLLER = `document.querySelector("[data-testid=calendar-scroller]")`;
+
+/** How many rows in view lack their name, or have a spot with neither a bar nor free nights. */
+export const BLANK_ROWS = `(() => {
+  const scroller = ${SCROLLER};
+  const { top, bottom, left, right } = scroller.getBoundingClientRect();
+  const end = Math.min(bottom, top + scroller.firstChild.offsetHeight - scroller.scrollTop);
+  const has = (x, y, selector) => document.elementFromPoint(x, y)?.closest(selector);
+  let blank = 0;
+  for (let y = top + 50; y < end; y += 52) {
+    const filled = [left + 110, left + 230, right - 20].every((x) => has(x, y, "[data-testid^=lane-] [aria-label]"));
+    if (!filled || !has(left + 20, y, "[data-testid^=name-]")) blank++;
+  }
+  return blank;
+})()`;
+
+/** The yachts in whose row React made or rendered any element again while `change` ran, even to the same look. */
+export async function rowsRedrawnBy(
+  page: Page,
+  change: () => Promise<unknown>,
+): Promise<string[]> {
+  // React keeps an element's props on it, and replaces them with each render.
+  const rendered = `[...document.querySelectorAll("[data-testid^=lane-], [data-testid^=name-]")].flatMap((row) =>
+    [row, ...row.querySelectorAll("*")].map((element) => ({
+      yacht: row.dataset.testid.slice(5),
+      props: Object.entries(element).find(([key]) => key.startsWith("__reactProps"))[1],
+    })))`;
+  await page.evaluate(
+    `void (window.propsBefore = new Set(${rendered}.map(({ props }) => props)))`,
+  );
+  await change();
+  return page.evaluate(
+    `[...new Set(${rendered}.filter(({ props }) => !propsBefore.has(props)).map(({ yacht }) => yacht))]`,
+  );
+}

@@ -1,7 +1,7 @@
 import type { PlainDate } from "@yacht-charter/rules";
 import { space } from "@yacht-charter/theme";
 import { router } from "expo-router";
-import type { ReactElement, RefObject } from "react";
+import { memo, type RefObject } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button, Chip, ChipRow, Inline } from "@/components/ui";
 import { useMembership } from "@/lib/session";
@@ -14,19 +14,18 @@ const DESK_LINKS = [
   { label: calendarText.dayList, icon: "swap-vertical", path: "/day" },
 ] as const;
 
-export function CalendarToolbar({
+export const CalendarToolbar = memo(function CalendarToolbar({
   focus,
   wide,
   ...filters
 }: FilterChipsProps & {
   focus: RefObject<PlainDate>;
   wide: boolean;
-}): ReactElement {
+}) {
   const agent = useMembership().role === "agent";
   return (
     <View style={wide ? styles.oneLine : !agent && styles.twoLines}>
       <ChipRow>
-        <FilterChips {...filters} />
         <Chip
           label={calendarText.freeBetween}
           onPress={() =>
@@ -36,6 +35,7 @@ export function CalendarToolbar({
             })
           }
         />
+        <FilterChips {...filters} />
       </ChipRow>
       {!agent && (
         <Inline gap="xl" style={!wide && styles.links}>
@@ -51,7 +51,7 @@ export function CalendarToolbar({
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   oneLine: { flexDirection: "row", justifyContent: "space-between" },

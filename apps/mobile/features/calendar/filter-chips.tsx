@@ -11,7 +11,7 @@ export interface FilterChipsProps {
   onChange: (filter: FleetFilter) => void;
 }
 
-/** Type and base, offering only those that the fleet has. */
+/** Type and base, offering only those that the fleet has, and only where there is a choice. */
 export function FilterChips({
   yachts,
   filter,
@@ -45,7 +45,7 @@ function FilterChip<Value extends string>({
   title,
   allLabel,
   value,
-  label = allLabel,
+  label,
   choices,
   onChange,
 }: {
@@ -55,13 +55,15 @@ function FilterChip<Value extends string>({
   label: string | undefined;
   choices: Choice<Value>[];
   onChange: (value: Value | undefined) => void;
-}): ReactElement {
+}): ReactElement | null {
   const [open, setOpen] = useState(false);
+  if (choices.length < 2 && value === undefined) return null;
   return (
     <>
       <Chip
         dropdown
-        label={label}
+        label={label ?? title}
+        aria-label={`${title}: ${label ?? allLabel}`}
         selected={value !== undefined}
         onPress={() => setOpen(true)}
       />

@@ -1,3 +1,4 @@
+import type { CalendarRow } from "@yacht-charter/protocol";
 import {
   addMonths,
   monthOf,
@@ -16,11 +17,11 @@ import {
   type Ref,
   type RefObject,
 } from "react";
-import { View } from "react-native";
-import { IconButton, themedStyles } from "@/components/ui";
+import { StyleSheet, View } from "react-native";
+import { IconButton } from "@/components/ui";
 import { useOnline } from "@/lib/api";
 import { useScope } from "@/lib/session";
-import { calendarText } from "@/lib/strings/calendar";
+import { createStore } from "@/lib/store";
 import { common } from "@/lib/strings/common";
 import { useFormat } from "@/lib/use-format";
 import { useToday } from "@/lib/use-today";
@@ -28,17 +29,20 @@ import { GridContext } from "./grid-context";
 import { GridFrame } from "./grid-frame";
 import type { GridFrameHandle } from "./grid-frame-props";
 import { MonthBackdrop, MonthDates } from "./month-days";
-import { MonthLane, UnknownMonth } from "./month-lane";
 import { dateAt, ROW_HEIGHT, timelineFor, xOf } from "./timeline";
 import { useBookingStarter } from "./use-booking-starter";
 import { prefetchMonth, useCalendarMonths } from "./use-calendar-months";
 import { useDrawnArea, type Position, type Size } from "./use-drawn-area";
+import { YachtLane, type MonthContent } from "./yacht-lane";
 import { YachtName } from "./yacht-name";
 
 /** The date in focus is the second column, so that the day before shows what ends on it. */
 const LEAD_DAYS = 1;
 /** A longer way is jumped, since gliding would load every month between. */
 const GLIDE_DAYS = 31;
+/** A scroll that reports nothing for this long has come to rest. */
+const REST_MS = 100;
+const NO_STAYS: CalendarRow[] = [];
 
 export interface FleetGridHandle {
   goTo: (date: PlainDate) => void;
@@ -63,7 +67,6 @@ export const FleetGrid = memo(function FleetGrid({
   wide,
   onFocusChange,
 }: FleetGridProps) {
-  const styles = useStyles();
   const today = useToday();
   const online = useOnline();
   const scope = useScope();
@@ -73,6 +76,8 @@ export const FleetGrid = memo(function FleetGrid({
   const [timeline] = useState(() => timelineFor(today, wide));
   const lead = LEAD_DAYS * timeline.dayWidth;
   const [initialX] = useState(() => xOf(timeline, focus.current) - lead);
+  const [restingX] = useState(() => createStore(initialX));
+  const restTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
   const [{ months, firstRow, endRow }, follow] = useDrawnArea(
     timeline,
     size,
@@ -80,8 +85,8 @@ export const FleetGrid = memo(function FleetGrid({
   );
   const loads = useCalendarMonths(months);
   const grid = useMemo(
-    () => ({ timeline, format, booking }),
-    [timeline, format, booking],
+    () => ({ timeline, format, booking, restingX }),
+    [timeline, format, booking, restingX],
   );
 
   useEffect(() => {
@@ -89,21 +94,26 @@ export const FleetGrid = memo(function FleetGrid({
     prefetchMonth(scope, addMonths(months.at(-1)!, 1));
   }, [scope, months]);
 
-  function goTo(date: PlainDate, mayGlide = true): void {
-    const x = xOf(timeline, date);
-    const distance = Math.abs(x - xOf(timeline, focus.current));
-    frame.current?.scrollToX(
-      x - lead,
-      mayGlide && distance < GLIDE_DAYS * timeline.dayWidth,
-    );
-  }
-  useImperativeHandle(ref, () => ({ goTo }));
-
   function onScroll(moved: Partial<Position>): void {
     follow(moved);
-    if (moved.x !== undefined)
-      onFocusChange(dateAt(timeline, moved.x + lead + timeline.dayWidth / 2));
+    const { x } = moved;
+    if (x === undefined) return;
+    clearTimeout(restTimer.current);
+    restTimer.current = setTimeout(() => restingX.set(x), REST_MS);
+    onFocusChange(dateAt(timeline, x + lead + timeline.dayWidth / 2));
   }
+
+  function goTo(date: PlainDate, mayGlide = true): void {
+    const x = xOf(timeline, date) - lead;
+    const glide =
+      mayGlide && Math.abs(x - restingX.get()) < GLIDE_DAYS * timeline.dayWidth;
+    frame.current?.scrollToX(x, glide);
+    if (glide) return;
+    // The scroller reports a jump a frame late, and the title and labels should arrive with the bars.
+    onScroll({ x });
+    restingX.set(x);
+  }
+  useImperativeHandle(ref, () => ({ goTo }));
 
   const step = (count: number) => () =>
     goTo(`${addMonths(monthOf(focus.current), count)}-01`, false);
@@ -112,13 +122,17 @@ export const FleetGrid = memo(function FleetGrid({
     [focus],
   );
 
-  const width = xOf(timeline, timeline.endDate);
+  const contentsOf = ({ id }: Yacht): MonthContent[] =>
+    loads.map(({ data, error }) => {
+      if (data) return data[id] ?? NO_STAYS;
+      return online && !error ? "loading" : "notLoaded";
+    });
   const drawn = yachts.slice(firstRow, endRow);
   return (
     <GridContext value={grid}>
       <GridFrame
         ref={frame}
-        width={width}
+        width={xOf(timeline, timeline.endDate)}
         height={yachts.length * ROW_HEIGHT}
         nameWidth={timeline.nameWidth}
         initialX={initialX}
@@ -156,60 +170,24 @@ export const FleetGrid = memo(function FleetGrid({
           <MonthBackdrop key={month} month={month} today={today} />
         ))}
         {drawn.map((yacht, index) => (
-          <View
+          <YachtLane
             key={yacht.id}
-            testID={`lane-${yacht.name}`}
-            style={[
-              styles.lane,
-              { top: (firstRow + index) * ROW_HEIGHT, width },
-              !yacht.active && styles.inactive,
-            ]}
-          >
-            <View style={styles.rule} />
-            {loads.map(({ data, error }, place) => {
-              const month = months[place]!;
-              return data ? (
-                <MonthLane
-                  key={month}
-                  yacht={yacht}
-                  month={month}
-                  stays={data[yacht.id]}
-                  first={!loads[place - 1]?.data}
-                />
-              ) : (
-                <UnknownMonth
-                  key={month}
-                  month={month}
-                  label={
-                    online && !error
-                      ? calendarText.loading
-                      : calendarText.notLoaded
-                  }
-                />
-              );
-            })}
-          </View>
+            yacht={yacht}
+            row={firstRow + index}
+            months={months}
+            contents={contentsOf(yacht)}
+          />
         ))}
       </GridFrame>
     </GridContext>
   );
 });
 
-const useStyles = themedStyles((colors) => ({
+const styles = StyleSheet.create({
   corner: {
     flex: 1,
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "space-evenly",
   },
-  lane: { position: "absolute", left: 0, height: ROW_HEIGHT },
-  inactive: { backgroundColor: colors.sunken },
-  rule: {
-    position: "absolute",
-    left: 0,
-    right: 0,
-    bottom: 0,
-    height: 1,
-    backgroundColor: colors.border,
-  },
-}));
+});

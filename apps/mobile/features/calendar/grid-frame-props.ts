@@ -18,11 +18,3 @@ export interface GridFrameProps {
   names: ReactNode;
   children: ReactNode;
 }
-
-/** A bar's label, which stays in view while the start of the bar is scrolled out. */
-export interface PinnedLabelProps {
-  /** The bar's place in the lanes. */
-  left: number;
-  width: number;
-  children: ReactNode;
-}

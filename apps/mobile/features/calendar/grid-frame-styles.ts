@@ -1,8 +1,6 @@
 import { themedStyles } from "@/components/ui";
 import { DATES_HEIGHT } from "./timeline";
 
-export const LABEL_INSET = 6;
-
 export const useFrameStyles = themedStyles((colors) => ({
   fill: { flex: 1 },
   row: { flexDirection: "row" },
@@ -20,13 +18,4 @@ export const useFrameStyles = themedStyles((colors) => ({
     borderRightWidth: 1,
   },
   lanes: { backgroundColor: colors.card },
-  label: {
-    flex: 1,
-    alignSelf: "flex-start",
-    maxWidth: "100%",
-    flexDirection: "row",
-    alignItems: "center",
-    gap: 3,
-    paddingLeft: LABEL_INSET,
-  },
 }));

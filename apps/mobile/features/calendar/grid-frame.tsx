@@ -1,11 +1,4 @@
-import {
-  createContext,
-  use,
-  useImperativeHandle,
-  useState,
-  useSyncExternalStore,
-  type ReactElement,
-} from "react";
+import { useImperativeHandle, type ReactElement } from "react";
 import {
   ScrollView,
   StyleSheet,
@@ -17,24 +10,10 @@ import Animated, {
   useAnimatedScrollHandler,
   useAnimatedStyle,
   useSharedValue,
-  type SharedValue,
 } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
-import { createStore, type Store } from "@/lib/store";
-import type { GridFrameProps, PinnedLabelProps } from "./grid-frame-props";
+import type { GridFrameProps } from "./grid-frame-props";
 import { useFrameStyles } from "./grid-frame-styles";
-
-/** Only labels this near the left edge follow the scroll, which keeps each frame's work small. */
-const NEAR_EDGE = 300;
-
-interface ScrollOffset {
-  /** On the UI thread, every frame. */
-  exact: SharedValue<number>;
-  /** As React last heard of it. */
-  reported: Store<number>;
-}
-
-const OffsetContext = createContext<ScrollOffset | null>(null);
 
 /** The names scroll natively with the rows. The dates follow the lanes on the UI thread, so neither waits for React. */
 export function GridFrame({
@@ -51,22 +30,17 @@ export function GridFrame({
 }: GridFrameProps): ReactElement {
   const styles = useFrameStyles();
   const lanes = useAnimatedRef<Animated.ScrollView>();
-  const exact = useSharedValue(initialX);
-  const [offset] = useState({ exact, reported: createStore(initialX) });
+  const offset = useSharedValue(initialX);
   useImperativeHandle(ref, () => ({
     scrollToX: (x, animated) => lanes.current?.scrollTo({ x, animated }),
   }));
 
-  function report(x: number): void {
-    offset.reported.set(x);
-    onScroll({ x });
-  }
   const followLanes = useAnimatedScrollHandler(({ contentOffset }) => {
-    exact.set(contentOffset.x);
-    scheduleOnRN(report, contentOffset.x);
+    offset.set(contentOffset.x);
+    scheduleOnRN(onScroll, { x: contentOffset.x });
   });
   const shifted = useAnimatedStyle(() => ({
-    transform: [{ translateX: -exact.get() }],
+    transform: [{ translateX: -offset.get() }],
   }));
 
   return (
@@ -98,41 +72,11 @@ export function GridFrame({
           style={styles.lanes}
           contentContainerStyle={{ width, height }}
         >
-          <OffsetContext value={offset}>{children}</OffsetContext>
+          {children}
         </Animated.ScrollView>
       </ScrollView>
     </View>
   );
-}
-
-export function PinnedLabel(props: PinnedLabelProps): ReactElement {
-  const { label } = useFrameStyles();
-  const { exact, reported } = use(OffsetContext)!;
-  const near = useSyncExternalStore(reported.subscribe, () => {
-    const scrolledOut = reported.get() - props.left;
-    return -NEAR_EDGE < scrolledOut && scrolledOut < props.width + NEAR_EDGE;
-  });
-  return (
-    <View style={own.clip}>
-      {near ? (
-        <FollowingLabel {...props} offset={exact} />
-      ) : (
-        <View style={label}>{props.children}</View>
-      )}
-    </View>
-  );
-}
-
-function FollowingLabel({
-  left,
-  offset,
-  children,
-}: PinnedLabelProps & { offset: SharedValue<number> }): ReactElement {
-  const { label } = useFrameStyles();
-  const shifted = useAnimatedStyle(() => ({
-    transform: [{ translateX: Math.max(0, offset.get() - left) }],
-  }));
-  return <Animated.View style={[label, shifted]}>{children}</Animated.View>;
 }
 
 /** How far into its target a press landed. */

@@ -1,6 +1,4 @@
 import {
-  createContext,
-  use,
   useImperativeHandle,
   useLayoutEffect,
   useRef,
@@ -14,10 +12,8 @@ import {
   type ViewStyle,
 } from "react-native";
 import { calendarText } from "@/lib/strings/calendar";
-import type { GridFrameProps, PinnedLabelProps } from "./grid-frame-props";
+import type { GridFrameProps } from "./grid-frame-props";
 import { useFrameStyles } from "./grid-frame-styles";
-
-const NameWidth = createContext(0);
 
 /** One browser scroller with sticky edges: touch, wheel, trackpad and keys all move it with no script. */
 export function GridFrame({
@@ -65,26 +61,10 @@ export function GridFrame({
         </View>
         <View style={[styles.row, { height }]}>
           <View style={side}>{names}</View>
-          <View style={[styles.fill, styles.lanes]}>
-            <NameWidth value={nameWidth}>{children}</NameWidth>
-          </View>
+          <View style={[styles.fill, styles.lanes]}>{children}</View>
         </View>
       </View>
     </div>
-  );
-}
-
-export function PinnedLabel({
-  width,
-  children,
-}: PinnedLabelProps): ReactElement {
-  const { label } = useFrameStyles();
-  // The negative margin lets it slide past the bar's end, so that its end is cut and not its start.
-  const travel = { left: use(NameWidth), marginRight: -width };
-  return (
-    <View style={own.clip}>
-      <View style={[label, own.sticky, travel]}>{children}</View>
-    </View>
   );
 }
 
@@ -105,13 +85,10 @@ const SCROLLER: CSSProperties = {
   scrollbarWidth: "thin",
 };
 
-// React Native's types lack these two CSS values, which react-native-web passes on.
+// React Native's types lack this CSS value, which react-native-web passes on.
 const sticky = { position: "sticky" } as unknown as ViewStyle;
-const clipped = { overflow: "clip" } as unknown as ViewStyle;
 
 const own = StyleSheet.create({
-  sticky,
   stickTop: { ...sticky, top: 0, zIndex: 2 },
   stickLeft: { ...sticky, left: 0, zIndex: 1 },
-  clip: { ...clipped, flex: 1 },
 });

@@ -9,15 +9,14 @@ import {
   type PlainMonth,
   type Yacht,
 } from "@yacht-charter/rules";
-import { radius } from "@yacht-charter/theme";
 import { memo, type ReactElement } from "react";
-import { Pressable, View } from "react-native";
-import { Text, themedStyles } from "@/components/ui";
+import { Pressable } from "react-native";
+import { themedStyles } from "@/components/ui";
 import { calendarText } from "@/lib/strings/calendar";
 import { useGrid } from "./grid-context";
-import { PinnedLabel, pressX } from "./grid-frame";
+import { pressX } from "./grid-frame";
 import { StayBar } from "./stay-bar";
-import { dateAt, MAX_TEXT_SCALE, spanOf } from "./timeline";
+import { dateAt, spanOf } from "./timeline";
 import { belongsTo } from "./use-calendar-months";
 
 const ACTIVATE = [{ name: "activate" }];
@@ -27,7 +26,7 @@ const PRESS_DELAY_MS = 80;
 interface MonthLaneProps {
   yacht: Yacht;
   month: PlainMonth;
-  stays: readonly CalendarRow[] | undefined;
+  stays: readonly CalendarRow[];
   /** The month before is not drawn, so stays that began earlier are drawn here. */
   first: boolean;
 }
@@ -36,7 +35,7 @@ interface MonthLaneProps {
 export const MonthLane = memo(function MonthLane({
   yacht,
   month,
-  stays = [],
+  stays,
   first,
 }: MonthLaneProps) {
   const { startDate, endDate } = monthRange(month);
@@ -100,38 +99,7 @@ function FreeNights({
   );
 }
 
-/** Stands where a month's stays are unknown, so that it cannot pass for free. */
-export const UnknownMonth = memo(function UnknownMonth({
-  month,
-  label,
-}: {
-  month: PlainMonth;
-  label: string;
-}) {
-  const styles = useStyles();
-  const span = spanOf(useGrid().timeline, monthRange(month));
-  return (
-    <View aria-hidden style={[styles.unknown, span]}>
-      <PinnedLabel {...span}>
-        <Text variant="caption" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
-          {label}
-        </Text>
-      </PinnedLabel>
-    </View>
-  );
-});
-
 const useStyles = themedStyles((colors) => ({
   free: { position: "absolute", top: 0, bottom: 0 },
   pressed: { backgroundColor: colors.accent, opacity: 0.12 },
-  unknown: {
-    position: "absolute",
-    top: 4,
-    bottom: 4,
-    borderRadius: radius.input,
-    borderWidth: 1,
-    borderStyle: "dashed",
-    borderColor: colors.muted,
-    backgroundColor: colors.sunken,
-  },
 }));

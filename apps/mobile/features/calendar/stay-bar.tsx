@@ -4,13 +4,13 @@ import { radius } from "@yacht-charter/theme";
 import { router } from "expo-router";
 import { memo, type ReactElement } from "react";
 import { Text, View } from "react-native";
-import { fonts, Tappable, themedStyles, usePalette } from "@/components/ui";
+import { fonts, Tappable, themedStyles } from "@/components/ui";
 import { calendarText } from "@/lib/strings/calendar";
 import { deskText } from "@/lib/strings/desk";
 import { useNow } from "@/lib/use-today";
 import { useGrid } from "./grid-context";
-import { PinnedLabel } from "./grid-frame";
-import { barColors, stayName } from "./stay-looks";
+import { ScrolledOut } from "./scrolled-out";
+import { stayName, useStayInks } from "./stay-looks";
 import { MAX_TEXT_SCALE, ROW_HEIGHT, spanOf } from "./timeline";
 
 const BAR_HEIGHT = 32;
@@ -44,7 +44,7 @@ function Bar({
 }: StayBarProps & { timeLeft?: string }): ReactElement {
   const styles = useStyles();
   const { timeline, format } = useGrid();
-  const { fill, text } = barColors(usePalette(), stay.status);
+  const ink = useStayInks()[stay.status];
   const span = spanOf(timeline, stay);
   const body = { left: span.left + INSET, width: span.width - 2 * INSET };
   const label = stayName(stay) + (timeLeft ? ` · ${timeLeft}` : "");
@@ -59,26 +59,25 @@ function Bar({
     .join(", ");
   const look = {
     "aria-label": spoken,
-    style: [styles.bar, body, { backgroundColor: fill }],
+    style: [styles.bar, body, ink.fill],
   };
   const content = (
     <>
-      <View style={[styles.bow, { borderBottomColor: fill }]} />
-      <View style={[styles.stern, { borderTopColor: fill }]} />
-      <PinnedLabel {...body}>
-        {stay.overdue && (
-          <Text allowFontScaling={false} style={styles.overdue}>
-            !
-          </Text>
-        )}
-        <Text
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_TEXT_SCALE}
-          style={[styles.label, { color: text }]}
-        >
-          {label}
+      <View style={[styles.bow, ink.slant]} />
+      <View style={[styles.stern, ink.slant]} />
+      <ScrolledOut {...body} />
+      {stay.overdue && (
+        <Text allowFontScaling={false} style={styles.overdue}>
+          !
         </Text>
-      </PinnedLabel>
+      )}
+      <Text
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        style={[styles.label, ink.text]}
+      >
+        {label}
+      </Text>
     </>
   );
   return stay.id ? (
@@ -95,7 +94,14 @@ function Bar({
 
 // The slanted ends are border triangles, because Android does not draw a skew.
 const useStyles = themedStyles((colors) => ({
-  bar: { position: "absolute", top: MARGIN, height: BAR_HEIGHT },
+  bar: {
+    position: "absolute",
+    top: MARGIN,
+    height: BAR_HEIGHT,
+    flexDirection: "row",
+    alignItems: "center",
+    paddingLeft: 6,
+  },
   // The target is the row's full height, and ends exactly at midday.
   reach: {
     position: "absolute",
@@ -107,6 +113,7 @@ const useStyles = themedStyles((colors) => ({
   bow: {
     pointerEvents: "none",
     position: "absolute",
+    top: 0,
     left: -SLANT,
     borderLeftWidth: SLANT,
     borderLeftColor: "transparent",
@@ -115,6 +122,7 @@ const useStyles = themedStyles((colors) => ({
   stern: {
     pointerEvents: "none",
     position: "absolute",
+    top: 0,
     right: -SLANT,
     borderRightWidth: SLANT,
     borderRightColor: "transparent",
@@ -124,6 +132,8 @@ const useStyles = themedStyles((colors) => ({
   overdue: {
     flexShrink: 0,
     width: 16,
+    maxWidth: "100%",
+    marginRight: 3,
     lineHeight: 16,
     overflow: "hidden",
     borderRadius: radius.pill,

@@ -55,11 +55,14 @@ export function dateAt(timeline: Timeline, x: number): PlainDate {
   );
 }
 
+/** A stretch of a row, in pixels. */
+export interface Span {
+  left: number;
+  width: number;
+}
+
 /** Nights run from midday to midday, so two stays share their changeover day. */
-export function spanOf(
-  timeline: Timeline,
-  nights: DateRange,
-): { left: number; width: number } {
+export function spanOf(timeline: Timeline, nights: DateRange): Span {
   return {
     left: xOf(timeline, nights.startDate) + timeline.dayWidth / 2,
     width: nightsOf(nights) * timeline.dayWidth,

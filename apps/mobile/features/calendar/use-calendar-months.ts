@@ -49,15 +49,15 @@ export interface FleetStays extends QueryLike<CalendarRow[]> {
 /** The stays of every month that a range touches. There is no data until all are loaded. */
 export function useFleetStays(
   range: DateRange,
-  options?: { cachedOnly: boolean },
+  { cachedOnly, yachtId }: { cachedOnly?: boolean; yachtId?: string } = {},
 ): FleetStays {
   const months = monthsOf(range);
-  const results = useCalendarMonths(months, options);
+  const results = useCalendarMonths(months, { cachedOnly });
   const loaded = results.every(({ data }) => data);
   return {
     data: loaded
       ? results.flatMap(({ data = {} }, index) =>
-          Object.values(data)
+          (yachtId ? [data[yachtId]] : Object.values(data))
             .flatMap((rows = []) => rows)
             .filter((row) => belongsTo(months[index]!, row, index === 0)),
         )

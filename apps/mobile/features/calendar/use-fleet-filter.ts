@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { suits, type Yacht, type YachtType } from "@yacht-charter/rules";
-import { useEffect, useMemo, useState } from "react";
+import { useCallback, useEffect, useMemo, useState } from "react";
 import { useMembership } from "@/lib/session";
 
 export interface FleetFilter {
@@ -18,18 +18,21 @@ export interface FilteredFleet {
 /** The calendar's filter, remembered on this device for each company. */
 export function useFleetFilter(yachts: readonly Yacht[]): FilteredFleet {
   const key = `yacht-charter.calendar-filter.${useMembership().id}`;
-  const [filter, setFilter] = useState<FleetFilter>();
+  const [filter, setChosen] = useState<FleetFilter>();
   useEffect(() => {
     AsyncStorage.getItem(key)
-      .then((saved) => setFilter(JSON.parse(saved ?? "{}")))
-      .catch(() => setFilter({}));
+      .then((saved) => setChosen(JSON.parse(saved ?? "{}")))
+      .catch(() => setChosen({}));
   }, [key]);
   return {
     filter: filter ?? {},
-    setFilter(next) {
-      setFilter(next);
-      void AsyncStorage.setItem(key, JSON.stringify(next));
-    },
+    setFilter: useCallback(
+      (next) => {
+        setChosen(next);
+        void AsyncStorage.setItem(key, JSON.stringify(next));
+      },
+      [key],
+    ),
     shown: useMemo(
       () => filter && yachts.filter((yacht) => suits(yacht, filter)),
       [yachts, filter],

@@ -1,5 +1,5 @@
 import type { PlainDate, Yacht } from "@yacht-charter/rules";
-import type { ReactElement } from "react";
+import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { Split, Tappable, Tile } from "@/components/ui";
 import { useApiQuery } from "@/lib/api";
@@ -12,11 +12,11 @@ export interface SalesTilesProps {
   onGoTo: (date: PlainDate) => void;
 }
 
-export function SalesTiles({
+export const SalesTiles = memo(function SalesTiles({
   yacht,
   year,
   onGoTo,
-}: SalesTilesProps): ReactElement {
+}: SalesTilesProps) {
   const format = useFormat();
   const sales = useApiQuery("getYachtSales", {
     params: { id: yacht.id },
@@ -38,7 +38,7 @@ export function SalesTiles({
         suffix={sales && `/ ${sales.weeksOffered}`}
       />
       <Tile
-        label={weeksText.bookedValue}
+        label={weeksText.salesIn(year)}
         value={
           sales
             ? format.price(Math.round(sales.bookedValue))
@@ -54,6 +54,6 @@ export function SalesTiles({
       )}
     </Split>
   );
-}
+});
 
 const styles = StyleSheet.create({ fill: { flexGrow: 1 } });

@@ -1,4 +1,10 @@
-import { useEffect, useState, type ReactElement } from "react";
+import {
+  createContext,
+  useDeferredValue,
+  useEffect,
+  useState,
+  type ReactElement,
+} from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, {
@@ -8,6 +14,7 @@ import Animated, {
   withTiming,
 } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
+import { createStore } from "@/lib/store";
 
 const SLIDE = { duration: 220, easing: Easing.out(Easing.cubic) };
 const DRAG_FROM = 12;
@@ -15,13 +22,19 @@ const DRAG_FROM = 12;
 const COAST_SECONDS = 0.15;
 const TURN_AT = 0.3;
 
+/** A browser ends a mouse drag with a click. While this is true, what is on a page must ignore it. */
+export const Dragging = createContext(createStore(false));
+
 export interface SwipePagerProps {
   /** Any whole number: the pages have no end. */
   page: number;
   onPageChange: (page: number) => void;
-  /** A page is inactive while it waits beside the screen or is dragged. */
-  renderPage: (page: number, active: boolean) => ReactElement;
+  /** Give a memoised component, or every turn redraws all three pages. */
+  renderPage: (page: number) => ReactElement;
 }
+
+/** Keeps a browser's focus out. React Native's types lack it, and a phone has no need of it. */
+const inertIf = (inert: boolean): object => ({ inert });
 
 /** Pages side by side that follow the finger. Both neighbours are drawn, and so loaded, ahead. */
 export function SwipePager({
@@ -30,9 +43,15 @@ export function SwipePager({
   renderPage,
 }: SwipePagerProps): ReactElement {
   const [width, setWidth] = useState(0);
-  const [dragging, setDragging] = useState(false);
-  // A browser ends a mouse drag with a click, which must find the page still inactive.
-  const release = (): void => void setTimeout(() => setDragging(false));
+  const [dragging] = useState(() => createStore(false));
+  const grab = (): void => dragging.set(true);
+  const release = (): void => void setTimeout(() => dragging.set(false));
+  // A turn shows a page that is there already, and only then draws the one beyond it.
+  const settled = useDeferredValue<number | null>(page, null);
+  const drawn = [page - 1, page, page + 1].filter(
+    (index) =>
+      index === page || (settled !== null && Math.abs(index - settled) <= 1),
+  );
   const position = useSharedValue(page);
   const grabbedAt = useSharedValue(page);
   useEffect(() => position.set(withTiming(page, SLIDE)), [page, position]);
@@ -44,7 +63,7 @@ export function SwipePager({
     .failOffsetY([-DRAG_FROM, DRAG_FROM])
     .onStart(() => {
       grabbedAt.set(position.get());
-      scheduleOnRN(setDragging, true);
+      scheduleOnRN(grab);
     })
     .onUpdate(({ translationX }) =>
       position.set(grabbedAt.get() - translationX / width),
@@ -71,16 +90,17 @@ export function SwipePager({
         }
       >
         <Animated.View style={[styles.track, slid]}>
-          {[page - 1, page, page + 1].map((index) => (
+          {drawn.map((index) => (
             <View
               key={index}
               aria-hidden={index !== page}
+              {...inertIf(index !== page)}
               style={[
                 index === page ? styles.track : styles.beside,
                 { left: `${100 * index}%` },
               ]}
             >
-              {renderPage(index, index === page && !dragging)}
+              <Dragging value={dragging}>{renderPage(index)}</Dragging>
             </View>
           ))}
         </Animated.View>

@@ -30,7 +30,7 @@ export function useWeeks(yacht: Yacht, date: PlainDate): WeeksQuery {
       query: { from: range.startDate, count: WEEKS_PER_PAGE },
     },
   );
-  const months = useFleetStays(range, { cachedOnly: true });
+  const months = useFleetStays(range, { cachedOnly: true, yachtId: yacht.id });
   const outdated =
     !online && months.dataUpdatedAt > dataUpdatedAt + SAME_REFRESH_MS;
   if (months.data && (!data || outdated))

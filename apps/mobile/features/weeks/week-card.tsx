@@ -1,18 +1,24 @@
 import type { YachtWeek } from "@yacht-charter/protocol";
 import { addDays, type PlainDate } from "@yacht-charter/rules";
 import { radius, space, TOUCH_TARGET } from "@yacht-charter/theme";
-import type { ReactElement, ReactNode } from "react";
-import { View, type StyleProp, type ViewStyle } from "react-native";
+import { use, type ReactElement, type ReactNode } from "react";
 import {
+  Text as NativeText,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from "react-native";
+import {
+  fonts,
   Inline,
   Pill,
   Tappable,
   Text,
   themedStyles,
-  usePalette,
 } from "@/components/ui";
-import { barColors } from "@/features/calendar/stay-looks";
+import { useStayInks } from "@/features/calendar/stay-looks";
 import type { Format } from "@/lib/use-format";
+import { Dragging } from "./swipe-pager";
 import { weekLook, type WeekPart } from "./week-parts";
 
 export interface WeekCardProps {
@@ -22,8 +28,6 @@ export interface WeekCardProps {
   format: Format;
   /** "Book", or "Request" for an agent. */
   bookLabel: string;
-  /** False on a page that waits beside the screen or is dragged. */
-  active: boolean;
 }
 
 /** A week of one part is one target. A divided week has a line to tap for each part. */
@@ -33,7 +37,6 @@ export function WeekCard({
   today,
   format,
   bookLabel,
-  active,
 }: WeekCardProps): ReactElement {
   const styles = useStyles();
   const look = weekLook(week);
@@ -66,7 +69,6 @@ export function WeekCard({
   return (
     <Target
       onPress={whole?.open}
-      active={active}
       style={[styles.card, !whole && styles.divided]}
     >
       <Inline wrap>
@@ -90,7 +92,6 @@ export function WeekCard({
               <Target
                 key={part.startDate}
                 onPress={part.open}
-                active={active}
                 style={[styles.part, index > 0 && styles.laterPart]}
               >
                 {line(part, text)}
@@ -105,21 +106,15 @@ export function WeekCard({
 
 function Target({
   onPress,
-  active,
   ...props
 }: {
   onPress: (() => void) | undefined;
-  active: boolean;
   style: StyleProp<ViewStyle>;
   children: ReactNode;
 }): ReactElement {
+  const dragging = use(Dragging);
   return onPress ? (
-    <Tappable
-      {...props}
-
-      tabIndex={active ? 0 : -1}
-      onPress={() => active && onPress()}
-    />
+    <Tappable {...props} onPress={() => !dragging.get() && onPress()} />
   ) : (
     <View {...props} />
   );
@@ -131,33 +126,20 @@ function Nights({
   today,
 }: Pick<WeekCardProps, "week" | "today">): ReactElement {
   const styles = useStyles();
-  const colors = usePalette();
+  const inks = useStayInks();
   return (
     <View aria-hidden style={styles.nights}>
       {week.nights.map((status, index) => {
         const date = addDays(week.startDate, index);
-        const { fill, text } =
-          status === "free"
-            ? { fill: colors.sunken, text: colors.muted }
-            : barColors(colors, status);
+        const { fill, text } = inks[status];
         return (
-          <View
+          <NativeText
             key={date}
-            style={[
-              styles.night,
-              { backgroundColor: fill },
-              date === today && styles.today,
-            ]}
+            maxFontSizeMultiplier={1.4}
+            style={[styles.night, fill, text, date === today && styles.today]}
           >
-            <Text
-              variant="caption"
-              strong
-              maxFontSizeMultiplier={1.4}
-              style={{ color: text }}
-            >
-              {Number(date.slice(8))}
-            </Text>
-          </View>
+            {Number(date.slice(8))}
+          </NativeText>
         );
       })}
     </View>
@@ -182,9 +164,12 @@ const useStyles = themedStyles((colors) => ({
   nights: { flexDirection: "row", gap: 3 },
   night: {
     flex: 1,
-    minHeight: 30,
-    alignItems: "center",
-    justifyContent: "center",
+    paddingVertical: space.xs,
+    overflow: "hidden",
+    textAlign: "center",
+    fontFamily: fonts.semibold,
+    fontSize: 13,
+    lineHeight: 18,
     borderRadius: 7,
     borderWidth: 2,
     borderColor: "transparent",

@@ -18,36 +18,19 @@ const DAYS = [0, 1, 2, 3, 4, 5, 6];
 interface WeeksPageProps {
   yacht: Yacht;
   from: PlainDate;
-  active: boolean;
 }
 
 export const WeeksPage = memo(function WeeksPage({
   yacht,
   from,
-  active,
 }: WeeksPageProps) {
   const weeks = useWeeks(yacht, from);
   const format = useFormat();
   const today = useToday();
   const booking = useBookingStarter();
   const agent = useMembership().role === "agent";
-  // A hidden page must hold nothing to focus on, such as the button to try again.
-  if (!weeks.data && !active) return null;
   return (
     <View style={styles.page}>
-      <View aria-hidden style={styles.weekdays}>
-        {DAYS.map((day) => (
-          <Text
-            key={day}
-            variant="label"
-            align="center"
-            maxFontSizeMultiplier={1.2}
-            style={styles.weekday}
-          >
-            {shortWeekdayName((yacht.changeoverDay + day) % 7)}
-          </Text>
-        ))}
-      </View>
       <QueryState query={weeks}>
         {(items) =>
           items.map((week) => (
@@ -58,7 +41,6 @@ export const WeeksPage = memo(function WeeksPage({
               today={today}
               format={format}
               bookLabel={agent ? weeksText.request : weeksText.book}
-              active={active}
             />
           ))
         }
@@ -67,8 +49,34 @@ export const WeeksPage = memo(function WeeksPage({
   );
 });
 
+/** It stays in place above the pages, since all of a yacht's weeks start on the same day. */
+export const WeekdayHeads = memo(function WeekdayHeads({
+  firstDay,
+}: {
+  firstDay: number;
+}) {
+  return (
+    <View aria-hidden style={styles.weekdays}>
+      {DAYS.map((day) => (
+        <Text
+          key={day}
+          variant="label"
+          align="center"
+          maxFontSizeMultiplier={1.2}
+          style={styles.weekday}
+        >
+          {shortWeekdayName((firstDay + day) % 7)}
+        </Text>
+      ))}
+    </View>
+  );
+});
+
 const styles = StyleSheet.create({
   page: { flexGrow: 1, gap: space.sm, paddingHorizontal: space.lg },
-  weekdays: { flexDirection: "row", paddingHorizontal: CARD_PADDING },
+  weekdays: {
+    flexDirection: "row",
+    paddingHorizontal: space.lg + CARD_PADDING,
+  },
   weekday: { flex: 1 },
 });

@@ -9,7 +9,7 @@ import {
 } from "@yacht-charter/rules";
 import { space } from "@yacht-charter/theme";
 import { router } from "expo-router";
-import { useState, type ReactElement } from "react";
+import { useCallback, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import {
   Button,
@@ -31,7 +31,7 @@ import { useToday } from "@/lib/use-today";
 import { SalesTiles } from "./sales-tiles";
 import { SwipePager } from "./swipe-pager";
 import { useWeeks, WEEKS_PER_PAGE } from "./use-weeks";
-import { WeeksPage } from "./weeks-page";
+import { WeekdayHeads, WeeksPage } from "./weeks-page";
 
 const PAGE_DAYS = 7 * WEEKS_PER_PAGE;
 
@@ -66,8 +66,14 @@ function YachtWeeks({
   const dateOf = (index: number): PlainDate =>
     addDays(anchor, PAGE_DAYS * index);
   const turnTo = (index: number): void => setPlace({ anchor, page: index });
-  const goTo = (date: PlainDate): void =>
-    setPlace({ anchor: addDays(date, -PAGE_DAYS * page), page });
+  const goTo = useCallback(
+    (date: PlainDate) =>
+      setPlace(({ page }) => ({
+        anchor: addDays(date, -PAGE_DAYS * page),
+        page,
+      })),
+    [],
+  );
   const shown = weeksRange(yacht, dateOf(page), WEEKS_PER_PAGE);
   const { dataUpdatedAt } = useWeeks(yacht, dateOf(page));
 
@@ -133,11 +139,12 @@ function YachtWeeks({
         />
       </Inline>
       <View style={styles.edgeToEdge}>
+        <WeekdayHeads firstDay={yacht.changeoverDay} />
         <SwipePager
           page={page}
           onPageChange={turnTo}
-          renderPage={(index, active) => (
-            <WeeksPage yacht={yacht} from={dateOf(index)} active={active} />
+          renderPage={(index) => (
+            <WeeksPage yacht={yacht} from={dateOf(index)} />
           )}
         />
       </View>
@@ -168,5 +175,5 @@ function YachtWeeks({
 
 const styles = StyleSheet.create({
   stepper: { marginVertical: -space.md + 2 },
-  edgeToEdge: { flexGrow: 1, marginHorizontal: -space.lg },
+  edgeToEdge: { flexGrow: 1, gap: space.sm, marginHorizontal: -space.lg },
 });

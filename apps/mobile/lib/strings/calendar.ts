@@ -11,7 +11,7 @@ export const calendarText = {
   booked: (pct: number): string => `${pct}% booked`,
   allTypes: "All types",
   allBases: "All bases",
-  type: "Yacht type",
+  type: "Type",
   base: "Base",
   freeBetween: "Free between…",
   search: "Search",

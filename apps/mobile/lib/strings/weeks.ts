@@ -14,7 +14,7 @@ export const weeksText = {
   edit: "Edit yacht",
   inactive: "This yacht is inactive, so it takes no new bookings.",
   weeksSold: "Weeks sold",
-  bookedValue: "Booked value",
+  salesIn: (year: number): string => `Sales ${year}`,
   nextFree: "Next free",
   unknown: "–",
   earlier: "Earlier weeks",
