@@ -6,7 +6,7 @@ import {
   type Season,
   type Yacht,
 } from "@yacht-charter/rules";
-import type { ReactElement } from "react";
+import { useEffect, type ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import {
   AmountField,
@@ -26,7 +26,7 @@ import { useToday } from "@/lib/use-today";
 import { useSaveSeasons } from "./use-save-seasons";
 
 const text = yachtsText.seasons;
-const SUGGESTED_WEEKS = 4;
+const SUGGESTED_NIGHTS = 28;
 
 export interface SeasonSheetProps {
   yacht: Yacht;
@@ -53,11 +53,18 @@ export function SeasonSheet({
     season ?? {
       name: "",
       startDate: follows,
-      endDate: addDays(follows, 7 * SUGGESTED_WEEKS),
+      endDate: addDays(follows, SUGGESTED_NIGHTS),
     },
   );
   const { control } = form;
   const startDate = useWatch({ control, name: "startDate" });
+  // An end before the start would also open its picker on a month with nothing to pick.
+  useEffect(() => {
+    if (form.getValues("endDate") <= startDate)
+      form.setValue("endDate", addDays(startDate, SUGGESTED_NIGHTS), {
+        shouldValidate: true,
+      });
+  }, [form, startDate]);
   const others = yacht.seasons.filter(
     (other) => other.startDate !== season?.startDate,
   );

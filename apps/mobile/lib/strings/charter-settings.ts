@@ -1,7 +1,5 @@
 export const charterSettings = {
   title: "Charter defaults",
-  subtitle: "What a new booking starts with",
-  saved: "Charter defaults saved",
   times: "Times",
   checkIn: "Check-in",
   checkOut: "Check-out",

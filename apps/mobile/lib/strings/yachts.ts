@@ -40,7 +40,7 @@ export const yachtsText = {
     add: "Add season",
     edit: "Edit season",
     name: "Name",
-    namePlaceholder: "High season",
+    namePlaceholder: "Such as high season",
     from: "From",
     until: "Until",
     untilHint: "The day that the season's last charter ends.",
