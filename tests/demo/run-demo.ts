@@ -1,27 +1,16 @@
 import { existsSync } from "node:fs";
 import { rename, rm } from "node:fs/promises";
 import { seedCompany } from "../sample/seed.ts";
+import { demoPlan } from "./plan.ts";
 
 const DATA_DIR = "./data-demo";
-const OWNER = "owner@example.com";
 
 if (!existsSync(DATA_DIR)) {
   console.log("Inventing a sample fleet");
   // Seeded aside, so that an interrupted start leaves no half-filled demo.
   const unfinished = `${DATA_DIR}-unfinished`;
   await rm(unfinished, { recursive: true, force: true });
-  await seedCompany(
-    { DATA_DIR: unfinished },
-    {
-      ownerEmail: OWNER,
-      yachts: 12,
-      bases: 2,
-      agents: 4,
-      weeksBack: 22,
-      weeksAhead: 32,
-      percentTaken: () => 58,
-    },
-  );
+  await seedCompany({ DATA_DIR: unfinished }, demoPlan);
   await rename(unfinished, DATA_DIR);
 }
 
@@ -32,5 +21,5 @@ console.log(
   `The company and its clients are invented. Delete ${DATA_DIR} to start afresh.`,
 );
 console.log(
-  `Sign in as ${OWNER} for the operator, or as agent@example.com for an agent.\n`,
+  `Sign in as ${demoPlan.ownerEmail} for the operator, or as agent@example.com for an agent.\n`,
 );

@@ -3,6 +3,7 @@ import {
   dateIn,
   firstCounters,
   newPayout,
+  overlaps,
   scale,
   sum,
   weekStartOf,
@@ -28,7 +29,7 @@ import { CompaniesRepository } from "../../apps/server/src/modules/companies/com
 import { LedgersRepository } from "../../apps/server/src/modules/ledgers/ledgers.repository.ts";
 import { Dice } from "./dice.ts";
 import { sampleAgent, sampleCompany, sampleYacht } from "./fleet.ts";
-import { storyOf } from "./stories.ts";
+import { storyOf, type Fate } from "./stories.ts";
 
 export interface SamplePlan {
   ownerEmail: string;
@@ -40,25 +41,38 @@ export interface SamplePlan {
   weeksAhead: number;
   /** The chance that a week is taken. */
   percentTaken(startDate: PlainDate): number;
+  /** Stays that are not left to chance. `yacht` is its place in the fleet, and `inDays` counts from today. */
+  staged?: { yacht: number; inDays: number; nights: number; fate: Fate }[];
 }
 
 const LEDGERS_PER_TRANSACTION = 2000;
 
 function staysOf(
   yacht: Yacht,
+  place: number,
   plan: SamplePlan,
   today: PlainDate,
   dice: Dice,
-): DateRange[] {
+): (DateRange & { fate?: Fate })[] {
+  const staged = (plan.staged ?? [])
+    .filter((stay) => stay.yacht === place)
+    .map(({ inDays, nights, fate }) => ({
+      startDate: addDays(today, inDays),
+      endDate: addDays(today, inDays + nights),
+      fate,
+    }));
   const thisWeek = weekStartOf(today, yacht.changeoverDay);
-  return Array.from({ length: plan.weeksBack + plan.weeksAhead }, (_, index) =>
-    addDays(thisWeek, 7 * (index - plan.weeksBack)),
+  const byChance = Array.from(
+    { length: plan.weeksBack + plan.weeksAhead },
+    (_, index) => addDays(thisWeek, 7 * (index - plan.weeksBack)),
   )
     .filter((startDate) => dice.percent(plan.percentTaken(startDate)))
     .map((startDate) => ({
       startDate: addDays(startDate, dice.percent(8) ? 3 : 0),
       endDate: addDays(startDate, 7),
-    }));
+    }))
+    .filter((week) => !staged.some((stay) => overlaps(stay, week)));
+  return [...staged, ...byChance];
 }
 
 /**
@@ -90,8 +104,8 @@ export async function seedCompany(
     createdAt: `${addDays(today, -7 * plan.weeksBack - 300)}T08:00:00.000Z`,
   }));
 
-  const stories = yachts.flatMap((yacht) =>
-    staysOf(yacht, plan, today, dice).map((stay) =>
+  const stories = yachts.flatMap((yacht, place) =>
+    staysOf(yacht, place, plan, today, dice).map((stay) =>
       storyOf(stay, { company, yacht, agents, today, dice }),
     ),
   );

@@ -31,6 +31,10 @@ export interface Step {
   apply(ledger: Ledger, occasion: Occasion): Ledger;
 }
 
+/** How a stay turns out. An agent makes a `request`, and the client of an `overdue` one paid only part of the balance. */
+export type Fate =
+  "block" | "option" | "request" | "released" | "paid" | "overdue" | "unpaid";
+
 interface Setting {
   company: Company;
   yacht: Yacht;
@@ -38,6 +42,8 @@ interface Setting {
   today: PlainDate;
   dice: Dice;
 }
+
+const AGENT_PERCENT = 45;
 
 function charterTerms(
   stay: DateRange,
@@ -75,6 +81,9 @@ const payNewest =
     );
   };
 
+const release: Step["apply"] = (ledger, occasion) =>
+  cancelBooking(ledger, { reason: "Chose another yacht" }, occasion);
+
 const invoiceBalance: Step["apply"] = (ledger, occasion) =>
   addInvoice(
     ledger,
@@ -82,79 +91,93 @@ const invoiceBalance: Step["apply"] = (ledger, occasion) =>
     occasion,
   );
 
-/** What has happened to one stay up to today, in order. */
-export function storyOf(stay: DateRange, setting: Setting): Step[] {
+function chanceFate(
+  daysAhead: number,
+  bookedDaysAgo: number,
+  dice: Dice,
+): Fate {
+  if (dice.percent(4)) return "block";
+  if (daysAhead > 3 && daysAhead < 200 && dice.percent(daysAhead < 40 ? 25 : 6))
+    return dice.percent(AGENT_PERCENT) ? "request" : "option";
+  if (dice.percent(4)) return "released";
+  // Old debts were collected long ago; a few recent clients are late.
+  if (bookedDaysAgo <= 30 && dice.percent(15)) return "unpaid";
+  return daysAhead > 0 && dice.percent(15) ? "overdue" : "paid";
+}
+
+/** What has happened to one stay up to today, in order. Chance decides its fate unless that is given. */
+export function storyOf(
+  stay: DateRange & { fate?: Fate },
+  setting: Setting,
+): Step[] {
   const { yacht, agents, today, dice } = setting;
-  const beforeStart = (days: number): PlainDate =>
-    addDays(stay.startDate, -days);
-  const daysAhead = daysBetween(today, stay.startDate);
+  const { startDate, endDate } = stay;
+  const beforeStart = (days: number): PlainDate => addDays(startDate, -days);
   const bookedOn = earlier(
     beforeStart(60 + dice.below(200)),
     addDays(today, -3 - dice.below(90)),
   );
   const after = (days: number): PlainDate => addDays(bookedOn, days);
-  const agent = dice.percent(45)
-    ? agents[Math.min(dice.below(agents.length), dice.below(agents.length))]!
-    : null;
-  const terms = charterTerms(stay, setting);
+  const lately = addDays(today, -dice.below(2));
+  const fate =
+    stay.fate ??
+    chanceFate(
+      daysBetween(today, startDate),
+      daysBetween(bookedOn, today),
+      dice,
+    );
+  // The first agents sell the most.
+  const seller =
+    agents[Math.min(dice.below(agents.length), dice.below(agents.length))]!;
+  const agent =
+    fate !== "option" && dice.percent(AGENT_PERCENT) ? seller : null;
+  const terms = charterTerms({ startDate, endDate }, setting);
+  const option = { ...terms, status: "option" } as const;
   const open = (on: PlainDate, input: NewBooking): Step => ({
     on,
     apply: (_, occasion) => book(input, { yacht, agent }, occasion),
   });
-  const option = { ...terms, status: "option" } as const;
 
-  if (dice.percent(4))
-    return [
-      open(bookedOn, {
-        ...stay,
-        status: "blocked",
-        notes: dice.pick(BLOCK_REASONS),
-      }),
-    ];
-  if (
-    daysAhead > 3 &&
-    daysAhead < 200 &&
-    dice.percent(daysAhead < 40 ? 25 : 6)
-  ) {
-    const on = addDays(today, -dice.below(2));
-    if (!agent) return [open(on, option)];
-    return [
-      {
-        on,
-        apply: (_, occasion) =>
-          requestOption(
-            option,
-            { yacht, agent, openOptions: 0 },
-            { ...occasion, by: agent.email },
-          ),
-      },
-    ];
+  switch (fate) {
+    case "block":
+      return [
+        open(bookedOn, {
+          startDate,
+          endDate,
+          status: "blocked",
+          notes: dice.pick(BLOCK_REASONS),
+        }),
+      ];
+    case "option":
+      return [open(lately, option)];
+    case "request":
+      return [
+        {
+          on: lately,
+          apply: (_, occasion) =>
+            requestOption(
+              option,
+              { yacht, agent: seller, openOptions: 0 },
+              { ...occasion, by: seller.email },
+            ),
+        },
+      ];
+    case "released":
+      return [open(bookedOn, option), { on: after(2), apply: release }];
   }
-  if (dice.percent(4))
-    return [
-      open(bookedOn, option),
-      {
-        on: after(2),
-        apply: (ledger, occasion) =>
-          cancelBooking(ledger, { reason: "Chose another yacht" }, occasion),
-      },
-    ];
 
   const steps = dice.percent(60)
     ? [open(bookedOn, option), { on: after(1), apply: confirmOption }]
     : [open(bookedOn, { ...terms, status: "confirmed" })];
-  // Old debts were collected long ago; a few recent clients are late.
-  const isLate = (): boolean => daysAhead > 0 && dice.percent(15);
-  if (daysBetween(bookedOn, today) > 30 || !dice.percent(15)) {
+  if (fate !== "unpaid")
     steps.push(
       { on: after(3 + dice.below(5)), apply: payNewest(100) },
       { on: beforeStart(40), apply: invoiceBalance },
+      {
+        on: beforeStart(28 + dice.below(8)),
+        apply: payNewest(fate === "overdue" ? 40 : 100),
+      },
     );
-    steps.push({
-      on: beforeStart(28 + dice.below(8)),
-      apply: payNewest(isLate() ? 40 : 100),
-    });
-  }
   const stillToCome = steps.findIndex(({ on }) => on > today);
   return stillToCome === -1 ? steps : steps.slice(0, stillToCome);
 }
