@@ -157,6 +157,7 @@ test("a last owner's account stays whole until they give up the company, and the
 
   await api.call("deleteCompany", { companyId, query: { name } });
   await api.call("deleteAccount");
+  expect((await refusalOf(api.call("listYachts"))).status).toBe(401);
   expect(
     (await refusalOf(api.call("refreshTokens", { body: tokens }))).status,
   ).toBe(401);

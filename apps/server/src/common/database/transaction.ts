@@ -6,12 +6,13 @@ export class Transaction extends Sql {
   /** Settles when all statements so far have, with the first failure if there was one. */
   private sent: Promise<unknown> = Promise.resolve();
 
-  constructor(private readonly client: pg.ClientBase) {
+  constructor(private readonly client: pg.Client) {
     super();
   }
 
   /** Sends a statement without waiting. If it fails, so does the next `rows` or the commit. */
   defer<Row>(text: string, values?: unknown[]): Promise<Row[]> {
+    this.holdUntilNextTick();
     const rows = this.client
       .query(statement(text, values))
       .then((result) => result.rows as Row[], rethrowOutage);
@@ -25,5 +26,13 @@ export class Transaction extends Sql {
     const rows = this.defer<Row>(text, values);
     await this.sent;
     return rows;
+  }
+
+  /** Statements that are given together leave in one packet, and wake the database once. */
+  private holdUntilNextTick(): void {
+    const { stream } = this.client.connection;
+    if (stream.writableCorked) return;
+    stream.cork();
+    process.nextTick(() => stream.uncork());
   }
 }

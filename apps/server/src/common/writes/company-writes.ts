@@ -1,7 +1,6 @@
 import { Injectable } from "@nestjs/common";
 import type { Announcement } from "@yacht-charter/protocol";
 import {
-  dateIn,
   newest,
   Refusal,
   type Company,
@@ -59,7 +58,7 @@ export class CompanyWrites {
       company,
       by: email,
       now,
-      today: dateIn(company.timeZone, now),
+      today: this.clock.todayIn(company.timeZone, now),
       newId,
     };
   }

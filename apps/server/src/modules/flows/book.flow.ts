@@ -14,7 +14,7 @@ import {
 } from "@yacht-charter/rules";
 import { compact, uniq, zip } from "es-toolkit";
 import type { Caller } from "../../common/access/caller.ts";
-import { BatchQueue } from "../../common/writes/batch-queue.ts";
+import { BatchQueue } from "../../common/batch-queue.ts";
 import {
   CompanyWrites,
   type Write,
@@ -100,10 +100,11 @@ export class BookFlow {
       agentLinkId,
       input,
     }: Request): string | null | undefined => agentLinkId ?? input.agentLinkId;
+    const agentIds = uniq(compact(requests.map(agentIdOf)));
     // These go out together and run in this order: the locks first, then the reads that they protect.
     const [agents, yachts, stays, openOptions] = await Promise.all([
       // This lock keeps an agent's parallel requests within their limit of open options.
-      this.agentLinks.lockAll(write, uniq(compact(requests.map(agentIdOf)))),
+      agentIds.length > 0 ? this.agentLinks.lockAll(write, agentIds) : [],
       this.yachts.lockAll(
         write,
         inputs.map(({ yachtId }) => yachtId),

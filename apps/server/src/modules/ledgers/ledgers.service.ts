@@ -87,8 +87,7 @@ export class LedgersService extends EventEmitter<{
     write: Write,
     unnumbered: readonly LedgerChange[],
   ): Promise<Ledger[]> {
-    const changes = await this.numbered(write, unnumbered);
-    this.ledgers.save(write, changes);
+    const changes = await this.storeQuietly(write, unnumbered);
     if (changes.length > MOST_ANNOUNCED_SINGLY)
       write.announce(forEveryone({ type: "resync" }));
     else
@@ -101,6 +100,16 @@ export class LedgersService extends EventEmitter<{
       changes.forEach((change) => this.emit("saved", change, write.occasion)),
     );
     return changes.map(({ after }) => after);
+  }
+
+  /** As `saveAll`, but nobody is told of the single bookings. */
+  async storeQuietly(
+    write: Write,
+    unnumbered: readonly LedgerChange[],
+  ): Promise<readonly LedgerChange[]> {
+    const changes = await this.numbered(write, unnumbered);
+    this.ledgers.save(write, changes);
+    return changes;
   }
 
   private async numbered(

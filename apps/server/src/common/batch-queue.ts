@@ -1,4 +1,5 @@
 import { zip } from "es-toolkit";
+import { setImmediate } from "node:timers/promises";
 
 const LARGEST_BATCH = 50;
 
@@ -10,8 +11,8 @@ interface Waiting<Request, Result> {
 }
 
 /**
- * Runs one batch at a time per lane. A request starts at once if its lane is idle;
- * otherwise it joins the next batch in which nothing else claims what it claims.
+ * Runs one batch at a time per lane. A request joins the next batch in which
+ * nothing else claims what it claims, and never one that has already started.
  */
 export class BatchQueue<Request, Result> {
   private readonly lanes = new Map<string, Waiting<Request, Result>[]>();
@@ -23,22 +24,22 @@ export class BatchQueue<Request, Result> {
   add(
     lane: string,
     request: Request,
-    claims: readonly unknown[],
+    claims: readonly unknown[] = [],
   ): Promise<Result> {
     return new Promise((resolve, reject) => {
       const busy = this.lanes.get(lane);
       const waiting = { request, claims, resolve, reject };
-      if (busy) busy.push(waiting);
-      else void this.drain(lane, waiting);
+      if (busy) return void busy.push(waiting);
+      this.lanes.set(lane, [waiting]);
+      void this.drain(lane);
     });
   }
 
-  private async drain(
-    lane: string,
-    first: Waiting<Request, Result>,
-  ): Promise<void> {
-    this.lanes.set(lane, []);
-    for (let batch = [first]; batch.length > 0; batch = this.takeBatch(lane)) {
+  private async drain(lane: string): Promise<void> {
+    while (this.lanes.get(lane)?.length) {
+      // Requests that have already reached this machine get to join.
+      await setImmediate();
+      const batch = this.takeBatch(lane);
       try {
         const results = await this.runBatch(
           batch.map(({ request }) => request),
