@@ -5,26 +5,33 @@ const withPostgres = Boolean(
   process.env.CI || process.env.TEST_DATABASE_URL || findPostgres(),
 );
 
-// Every test runs on both databases. Races need more than the embedded database's one connection.
-const embedded = { name: "embedded", exclude: ["test/races/**"] };
-const postgres = {
-  name: "postgres",
-  globalSetup: ["test/support/start-postgres.ts"],
-};
+function project(name: string, databaseSetup: string, exclude: string) {
+  return {
+    test: {
+      name,
+      include: ["test/**/*.test.ts"],
+      exclude: [exclude],
+      globalSetup: ["test/support/build-workers.ts", databaseSetup],
+      setupFiles: ["test/support/keep-pglite-compiled.ts"],
+      isolate: false,
+      testTimeout: 120_000,
+      hookTimeout: 120_000,
+    },
+  };
+}
+
+// Every test runs on both databases, except those that only one of them can show.
+const embedded = project(
+  "embedded",
+  "test/support/prepare-embedded.ts",
+  "test/races/**",
+);
+const postgres = project(
+  "postgres",
+  "test/support/start-postgres.ts",
+  "test/operations/embedded-engine.test.ts",
+);
 
 export default defineConfig({
-  test: {
-    globalSetup: ["test/build-workers.ts"],
-    projects: (withPostgres ? [embedded, postgres] : [embedded]).map(
-      (project) => ({
-        test: {
-          include: ["test/**/*.test.ts"],
-          isolate: false,
-          testTimeout: 120_000,
-          hookTimeout: 120_000,
-          ...project,
-        },
-      }),
-    ),
-  },
+  test: { projects: withPostgres ? [embedded, postgres] : [embedded] },
 });

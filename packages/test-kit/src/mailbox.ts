@@ -24,6 +24,7 @@ export async function startMailbox(): Promise<Mailbox> {
     disabledCommands: ["STARTTLS"],
     disableReverseLookup: true,
     closeTimeout: 1,
+    greetingDelay: 0,
     onMailFrom(_address, _session, proceed) {
       if (mailbox.behaviour !== "hang")
         proceed(mailbox.behaviour === "refuse" ? new Error("Refused") : null);

@@ -1,7 +1,7 @@
 import { startMailbox, type Mailbox } from "@yacht-charter/test-kit/mailbox";
 import { newOperator, signIn } from "@yacht-charter/test-kit/people";
 import { createDatabase } from "@yacht-charter/test-kit/postgres";
-import { mkdtemp, rm } from "node:fs/promises";
+import { cp, mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { afterAll, beforeAll, beforeEach, inject } from "vitest";
@@ -65,6 +65,8 @@ export function useServer(environment: Record<string, string> = {}) {
     const database = onPostgres
       ? await createDatabase(inject("postgresUrl"))
       : undefined;
+    if (!onPostgres)
+      await cp(inject("migratedDataDir"), DATA_DIR, { recursive: true });
     server.mailbox = await startMailbox();
     cleanUps.push(() =>
       Promise.all([

@@ -1,1 +1,0 @@
-export { buildWorkers as setup } from "../build/bundle.ts";
