@@ -41,7 +41,7 @@ export default defineConfig(
     },
   },
   {
-    files: ["{apps,packages}/**/*.{ts,tsx}"],
+    files: ["{apps,packages}/**/*.{ts,tsx}", "tests/{demo,install,sample}/**"],
     ignores: ["**/*.test.*", "**/test/**"],
     rules: { "@typescript-eslint/explicit-module-boundary-types": "error" },
   },

@@ -1,21 +1,21 @@
 import assert from "node:assert/strict";
 import { execFile } from "node:child_process";
-import { mkdir, mkdtemp, readdir, readFile, rm } from "node:fs/promises";
+import { mkdir, mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { fileURLToPath, pathToFileURL } from "node:url";
 import { promisify } from "node:util";
+import { newest } from "@yacht-charter/rules";
 import { startMailbox } from "@yacht-charter/test-kit/mailbox";
-import { newOperator } from "@yacht-charter/test-kit/people";
+import { newOperator, type Site } from "@yacht-charter/test-kit/people";
 import { startServerProcess } from "@yacht-charter/test-kit/server-process";
+import manifest from "../../package.json" with { type: "json" };
 
 // Installs the product with plain npm into an empty folder, both ways, and books a yacht with it.
 // The git address installs the last commit, not uncommitted changes.
 
 const checkout = fileURLToPath(new URL("../..", import.meta.url));
-const { version } = JSON.parse(
-  await readFile(join(checkout, "package.json"), "utf8"),
-);
+const { name, version } = manifest;
 const scratch = await mkdtemp(join(tmpdir(), "yacht-charter-install-"));
 
 async function run(cwd: string, program: string, ...args: string[]) {
@@ -38,19 +38,18 @@ async function checkWebApp(url: string) {
     );
 }
 
-async function checkBooking(site) {
+async function checkBooking(site: Site) {
   const owner = await newOperator(site);
   const booking = await owner.book(await owner.addYacht());
-  assert.equal(booking.invoices[0].amount, 4500);
-  const pdf = await owner.api.call("getInvoicePdf", {
-    params: { id: booking.invoices[0].id },
-  });
+  const { id, amount } = newest(booking.invoices);
+  assert.equal(amount, 4500);
+  const pdf = await owner.api.call("getInvoicePdf", { params: { id } });
   assert.equal(Buffer.from(pdf.bytes.subarray(0, 5)).toString(), "%PDF-");
 }
 
-async function checkInstall(name: string, source: string) {
-  console.log(`Installing from the ${name}`);
-  const folder = join(scratch, name);
+async function checkInstall(origin: string, source: string) {
+  console.log(`Installing from the ${origin}`);
+  const folder = join(scratch, origin);
   await mkdir(folder);
   await run(folder, "npm", "install", "--prefix", folder, source);
 
@@ -71,8 +70,7 @@ async function checkInstall(name: string, source: string) {
 
 try {
   await run(checkout, "npm", "pack", "--pack-destination", scratch);
-  const [tarball] = await readdir(scratch);
-  await checkInstall("tarball", join(scratch, tarball));
+  await checkInstall("tarball", join(scratch, `${name}-${version}.tgz`));
   await checkInstall("repository", `git+${pathToFileURL(checkout)}`);
 } finally {
   await rm(scratch, { recursive: true });

@@ -2,8 +2,9 @@ import assert from "node:assert/strict";
 import { mkdir } from "node:fs/promises";
 import { dirname } from "node:path";
 import { fileURLToPath } from "node:url";
+import { newest } from "@yacht-charter/rules";
 import { startMailbox } from "@yacht-charter/test-kit/mailbox";
-import { newOperator, signIn } from "@yacht-charter/test-kit/people";
+import { newOperator, signIn, type Site } from "@yacht-charter/test-kit/people";
 import {
   runCommand,
   startServerProcess,
@@ -26,7 +27,7 @@ const week = (start: string, end: string) => ({
   endDate: `${nextYear}-${end}`,
 });
 
-async function fill(site) {
+async function fill(site: Site) {
   const { api, addYacht, book } = await newOperator(site, {
     name: "Invented Sails",
   });
@@ -55,7 +56,7 @@ Aurora,${nextYear}-07-03,${nextYear}-07-10,confirmed,Jörg Müller,6,3150`;
     extras: [{ label: "Čišćenje", amount: 150.5 }],
   });
 
-  const [{ id: invoiceId }] = booking.invoices;
+  const invoiceId = newest(booking.invoices).id;
   const invoice = { id: invoiceId };
   await api.call("recordPayment", {
     body: { invoiceId, amount: 2000, date, method: "card" },

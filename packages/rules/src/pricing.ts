@@ -80,7 +80,7 @@ export function extraFromCatalog(item: CatalogExtra, party: Party): Extra {
   };
 }
 
-export function charterPrice(terms: Omit<PriceTerms, "extras">): Money {
+function charterPrice(terms: Omit<PriceTerms, "extras">): Money {
   return percentOf(terms.basePrice, subtract(100, terms.discountPct));
 }
 

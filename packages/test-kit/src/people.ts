@@ -8,6 +8,7 @@ import type {
 import type { Yacht } from "@yacht-charter/rules";
 import { randomUUID } from "node:crypto";
 import type { Mailbox } from "./mailbox.ts";
+import { SAMPLE_COMPANY, SAMPLE_YACHT } from "./samples.ts";
 
 type Body<Name extends "createCompany" | "createYacht" | "createBooking"> =
   Partial<RouteRequest<Name>["body"]>;
@@ -62,14 +63,7 @@ export async function newOperator(
   const person = await signIn(site);
   const { api } = person;
   const company = await api.call("createCompany", {
-    body: {
-      name: "Adria Sails",
-      currency: "EUR",
-      invoicePrefix: "ADR",
-      taxRatePct: 13,
-      timeZone: "Europe/Zagreb",
-      ...changes,
-    },
+    body: { ...SAMPLE_COMPANY, ...changes },
   });
   const companyId = company.id;
   return {
@@ -78,15 +72,7 @@ export async function newOperator(
     addYacht: (yacht) =>
       api.call("createYacht", {
         companyId,
-        body: {
-          name: "Aurora",
-          type: "catamaran",
-          base: "Split",
-          berths: 10,
-          cabins: 4,
-          weeklyPrice: 5600,
-          ...yacht,
-        },
+        body: { ...SAMPLE_YACHT, ...yacht },
       }),
     book: (yacht, booking) =>
       api.call("createBooking", {

@@ -1,5 +1,6 @@
+import { SAMPLE_COMPANY } from "@yacht-charter/test-kit/samples";
 import { expect } from "vitest";
-import { about, COMPANY, fleet } from "./fleet.ts";
+import { about, fleet } from "./fleet.ts";
 
 export const accountStories = {
   async "a code works once, a stale token is refreshed, and sign-out ends that"(
@@ -56,7 +57,7 @@ export const accountStories = {
 
     visit.backend.setNow("2027-03-10T10:00:00Z");
     const founding = {
-      body: { ...COMPANY, name: "Aegean Blue" },
+      body: { ...SAMPLE_COMPANY, name: "Aegean Blue" },
       idempotencyKey: "once",
     };
     const second = await owner.call("createCompany", founding);

@@ -1,5 +1,6 @@
+import { SAMPLE_YACHT } from "@yacht-charter/test-kit/samples";
 import { expect } from "vitest";
-import { about, fleet, JUNE, YACHT } from "./fleet.ts";
+import { about, fleet, JUNE } from "./fleet.ts";
 
 export const bookingStories = {
   async "checks 2, 3 and 4: a booking is invoiced, an overlap refused, a changeover allowed"(
@@ -119,7 +120,7 @@ export const bookingStories = {
   async "seasons price the weeks, free yachts and the desk's lists"(visit) {
     const { owner, yacht, book } = await fleet(visit);
     const other = await owner.call("createYacht", {
-      body: { ...YACHT, name: "Bura" },
+      body: { ...SAMPLE_YACHT, name: "Bura" },
     });
     const high = {
       name: "High",

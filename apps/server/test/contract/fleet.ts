@@ -1,21 +1,7 @@
+import { SAMPLE_COMPANY, SAMPLE_YACHT } from "@yacht-charter/test-kit/samples";
+
 export const JUNE = { from: "2027-06-01", to: "2027-06-30" };
 export const TODAY = "2027-03-10";
-
-export const COMPANY = {
-  name: "Adria Sails",
-  currency: "EUR",
-  invoicePrefix: "ADR",
-  taxRatePct: 13,
-  timeZone: "Europe/Zagreb",
-};
-export const YACHT = {
-  name: "Aurora",
-  type: "catamaran",
-  base: "Split",
-  berths: 10,
-  cabins: 4,
-  weeklyPrice: 5600,
-};
 
 /** The request that names a record in its path. */
 export const about = ({ id }, rest = {}) => ({ params: { id }, ...rest });
@@ -23,8 +9,8 @@ export const about = ({ id }, rest = {}) => ({ params: { id }, ...rest });
 /** Where most stories start: an owner with one yacht. */
 export async function fleet(visit) {
   const owner = await visit.signIn("owner");
-  const company = await owner.call("createCompany", { body: COMPANY });
-  const yacht = await owner.call("createYacht", { body: YACHT });
+  const company = await owner.call("createCompany", { body: SAMPLE_COMPANY });
+  const yacht = await owner.call("createYacht", { body: SAMPLE_YACHT });
   /** A request for check 2's booking, or for one like it between two days of June. */
   const stay = (first = 1, last = 8, changes = {}) => ({
     body: {

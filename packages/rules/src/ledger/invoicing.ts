@@ -17,7 +17,7 @@ import type { Ledger, Occasion } from "./ledger.ts";
 import { settled } from "./settle.ts";
 
 const BALANCE_DUE_DAYS_BEFORE_START = 28;
-export const MAX_INVOICES_PER_BOOKING = 200;
+const MAX_INVOICES_PER_BOOKING = 200;
 
 type Billed = Pick<Ledger, "booking" | "invoices">;
 

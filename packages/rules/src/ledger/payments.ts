@@ -18,7 +18,7 @@ import {
 } from "./payouts.ts";
 import { settled } from "./settle.ts";
 
-export const MAX_PAYMENTS_PER_BOOKING = 1000;
+const MAX_PAYMENTS_PER_BOOKING = 1000;
 
 export interface NewPayment {
   invoiceId: string;
