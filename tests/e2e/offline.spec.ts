@@ -6,6 +6,7 @@ import {
   expect,
   expectAccessible,
   screenshots,
+  sheet,
   shown,
   tab,
   test,
@@ -81,4 +82,57 @@ test("check 11: offline, cached data is shown and saving is disabled", async ({
     await page.reload();
     await expect(page.getByRole("heading", { name: "Sign in" })).toBeVisible();
   });
+});
+
+test("a payment whose reply was lost counts once after a reload, and an equal one is still taken", async ({
+  operator,
+  openApp,
+}) => {
+  const { id } = await operator.book(await operator.addYacht());
+  const paid = async () => {
+    const booking = await operator.api.call("getBooking", { params: { id } });
+    return booking.payments.map(({ amount }) => amount);
+  };
+  const page = await openApp(operator, `/bookings/${id}`);
+  const question = page.getByRole("alertdialog");
+
+  async function enterPayment(answer?: string) {
+    await button(page, "Record payment").last().click();
+    await textbox(sheet(page), "Amount").fill("500");
+    await button(sheet(page), /^Save/).click();
+    if (answer) await button(question, answer).click();
+  }
+
+  await page.route(
+    "**/payments",
+    (route) => route.fetch().then(() => route.abort()),
+    { times: 1 },
+  );
+  await enterPayment();
+  await expect(shown(page, /^No answer came/)).toBeVisible();
+
+  const asked: string[] = [];
+  page.on("dialog", (dialog) => {
+    asked.push(dialog.type());
+    void dialog.accept();
+  });
+  await page.reload();
+  expect(asked).toEqual(["beforeunload"]);
+
+  await enterPayment();
+  await expect(question).toContainText("Your payment of €500.00");
+  await expectAccessible(page);
+  await screenshots(page, "same-payment");
+  await button(question, "Another payment").click();
+  await expect(sheet(page)).toBeHidden();
+  expect(await paid()).toEqual([500, 500]);
+
+  await enterPayment("Same payment");
+  await expect(sheet(page)).toBeHidden();
+  expect(await paid()).toEqual([500, 500]);
+
+  // Nothing is in doubt any more, so nothing is asked.
+  await enterPayment();
+  await expect(sheet(page)).toBeHidden();
+  expect(await paid()).toEqual([500, 500, 500]);
 });

@@ -6,6 +6,7 @@ import { router } from "expo-router";
 import { apiQuery, monthRequest, queryClient } from "@/lib/api";
 import { signOut } from "@/lib/session";
 import { session } from "@/lib/session/state";
+import { tokenVault } from "@/lib/session/token-vault";
 import {
   addYacht,
   book,
@@ -193,4 +194,90 @@ test("a token refresh that times out shows the banner and keeps the sign-in; a s
   await tap("Agents", "tab");
   expect(await screen.findByText("This did not load")).toBeOnTheScreen();
   expect(screen.queryByText(OFFLINE_MESSAGE)).toBeNull();
+});
+
+test("an unanswered payment is known after signing in again, for as long as the server keeps its key", async () => {
+  const path = `/bookings/${booking.id}`;
+  async function payAfterSigningIn() {
+    await act(signOut);
+    owner = standIn.signIn(owner.email);
+    await tokenVault.write(JSON.stringify(owner.tokens));
+    await launchApp(standIn, { path });
+    await pay();
+  }
+  async function pay({ answered = true } = {}) {
+    await tap("Record payment");
+    await fill("Amount", "500");
+    if (!answered) standIn.loseNextReply();
+    await tap(/^Save/);
+    await pass();
+  }
+  const payments = async () =>
+    (await owner.api.call("getBooking", { params: { id: booking.id } }))
+      .payments;
+
+  await syncAs(owner, path);
+  await pay({ answered: false });
+  await payAfterSigningIn();
+  expect(screen.getByText("Is this the same payment?")).toBeOnTheScreen();
+  await tap("Cancel");
+  expect(await screen.findByText(/has not been sent/)).toBeOnTheScreen();
+  expect(await payments()).toHaveLength(1);
+
+  jest.setSystemTime(new Date(2027, 5, 10, 17));
+  await payAfterSigningIn();
+  expect(await payments()).toHaveLength(2);
+  expect(await stored()).not.toContain("recordPayment");
+});
+
+test("a live change fetches only what it can touch, and reaches the offline copy", async () => {
+  await syncAs(owner, "/settings");
+  await pass(45_000);
+  const fetched = [];
+  globalThis.fetch = (url, init) => {
+    fetched.push(url.replace(/^.*?\/\/[^/]+/, "").replace(booking.id, "id"));
+    return standIn.fetch(url, init);
+  };
+  await owner.api.call("editBooking", {
+    params: { id: booking.id },
+    body: {
+      version: booking.version,
+      startDate: "2027-08-07",
+      endDate: "2027-08-14",
+    },
+  });
+  await pass(25_000);
+  expect(fetched.sort()).toEqual([
+    "/agent-requests?limit=1",
+    "/bookings?from=2027-06-01&to=2027-07-01",
+    "/bookings?from=2027-08-01&to=2027-09-01",
+    "/company",
+    "/handovers?date=2027-06-05",
+  ]);
+
+  await setAirplaneMode(standIn, true);
+  await launchApp(standIn, { path: "/day?date=2027-06-05" });
+  expect(screen.getByText("No departures or returns")).toBeOnTheScreen();
+});
+
+test("an agent hears all of their operators, and has each one's copy offline", async () => {
+  const other = await standIn.operator({ email: "other@example.com" });
+  const bonaca = await addYacht(other, { name: "Bonaca" });
+  const first = await standIn.agent(owner);
+  const second = await standIn.agent(other);
+  await syncAs(second, "/settings");
+  const week = { startDate: "2027-06-12", endDate: "2027-06-19" };
+  await book(owner, yacht, {
+    ...week,
+    agentLinkId: first.agentLinkId,
+    clientName: "Rossi",
+  });
+  await book(other, bonaca, {
+    ...week,
+    agentLinkId: second.agentLinkId,
+    clientName: "Weber",
+  });
+  await pass(25_000);
+  expect(await stored()).toContain("Rossi");
+  expect(await stored()).toContain("Weber");
 });

@@ -19,10 +19,16 @@ async function listening() {
 test("a company's devices hear its committed changes, and nobody else's", async () => {
   const [ours, theirs] = [await listening(), await listening()];
   await refusalOf(ours.book(ours.yacht, { guests: 99 }));
-  const { id, invoices } = await ours.book(ours.yacht);
+  const { id, invoices, yachtId, startDate, endDate } = await ours.book(
+    ours.yacht,
+  );
   await ours.device.heard("invoice.changed");
   expect(ours.device.events).toEqual([
-    { type: "booking.changed", bookingId: id },
+    {
+      type: "booking.changed",
+      bookingId: id,
+      stays: [{ yachtId, startDate, endDate }],
+    },
     { type: "invoice.changed", invoiceId: invoices[0].id, bookingId: id },
   ]);
   await theirs.addYacht();

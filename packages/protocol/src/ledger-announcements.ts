@@ -25,13 +25,16 @@ export function ledgerAnnouncements(
   const yachtIds = moved
     ? [...new Set(versions.map(({ yachtId }) => yachtId))]
     : [];
+  const stays = (moved ? versions : [booking]).map(
+    ({ yachtId, startDate, endDate }) => ({ yachtId, startDate, endDate }),
+  );
   const paidAgents = new Set(
     after.payouts
       .filter((payout) => !before?.payouts.includes(payout))
       .map(({ agentLinkId }) => agentLinkId),
   );
   return [
-    forOperators({ type: "booking.changed", bookingId }, ...agents),
+    forOperators({ type: "booking.changed", bookingId, stays }, ...agents),
     ...after.invoices
       .filter((invoice) => !before?.invoices.includes(invoice))
       .map(({ id }) =>

@@ -12,6 +12,8 @@ export const limits = {
   berths: 500,
   windowDays: 400,
   pageSize: 200,
+  /** How long a repeat of a write is known as one. */
+  idempotencyDays: 7,
   codesPerEmailPerHour: 10,
   triesPerCode: 5,
   mailsPerCompanyPerDay: 2000,

@@ -19,7 +19,18 @@ export const liveEventSchema = z.discriminatedUnion("type", [
   z.object({ type: z.literal("heartbeat") }),
   /** Anything may have changed: an import, a lost event, or midnight in the company's zone. */
   z.object({ type: z.literal("resync") }),
-  z.object({ type: z.literal("booking.changed"), bookingId: z.uuid() }),
+  z.object({
+    type: z.literal("booking.changed"),
+    bookingId: z.uuid(),
+    /** Where it was and where it is, so that only those calendars are fetched again. */
+    stays: z.array(
+      z.object({
+        yachtId: z.uuid(),
+        startDate: z.iso.date(),
+        endDate: z.iso.date(),
+      }),
+    ),
+  }),
   z.object({
     type: z.literal("invoice.changed"),
     invoiceId: z.uuid(),

@@ -18,7 +18,7 @@ export * from "./notice";
 export * from "./overlays/date-sheet";
 export * from "./overlays/menu-sheet";
 export * from "./overlays/overlay-host";
-export { confirm, toast } from "./overlays/overlay-state";
+export { confirm, toast } from "@/lib/overlays";
 export * from "./overlays/picker-sheet";
 export * from "./overlays/sheet";
 export * from "./pill";

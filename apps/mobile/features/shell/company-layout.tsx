@@ -1,7 +1,7 @@
 import { Stack } from "expo-router";
 import type { ReactElement } from "react";
 import { MembershipContext, useSession } from "@/lib/session";
-import { useSync } from "./use-sync";
+import { useSync } from "@/lib/sync/use-sync";
 
 export function PlainStack(): ReactElement {
   return <Stack screenOptions={{ headerShown: false }} />;

@@ -14,7 +14,7 @@ import { OverlayHost, usePalette } from "@/components/ui";
 import { queryClient } from "@/lib/api";
 import { buildSettings } from "@/lib/build-settings";
 import { startCrashReports } from "@/lib/crash-reports";
-import { useSession } from "@/lib/session";
+import { useFollowedLink, useSession } from "@/lib/session";
 import { useStartup } from "./use-startup";
 
 startCrashReports(buildSettings().sentryDsn);
@@ -46,6 +46,7 @@ export function RootLayout(): ReactElement {
 /** A route that is closed gives way to the first one that is open. */
 function GuardedStack(): ReactElement {
   const { me, membership } = useSession();
+  useFollowedLink();
   return (
     <Stack screenOptions={{ headerShown: false }}>
       <Stack.Protected guard={membership !== null}>

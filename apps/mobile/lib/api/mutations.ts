@@ -4,13 +4,18 @@ import {
   type CallRequest,
   type CallResult,
 } from "@yacht-charter/client";
-import { routes, type RouteName } from "@yacht-charter/protocol";
-import { getRandomBytes } from "expo-crypto";
-import { useRef } from "react";
+import {
+  routes,
+  type BookingSummary,
+  type RouteName,
+} from "@yacht-charter/protocol";
+import { useState } from "react";
 import { useScope, type Scope } from "../session/hooks";
+import { ownChanges, type Change } from "../sync/changes";
 import { callApi } from "./client";
-import { apiQuery, refreshCompanyData, type ApiRequest } from "./queries";
+import { apiQuery, type ApiRequest } from "./queries";
 import { queryClient } from "./query-client";
+import { WriteKey } from "./write-key";
 
 const REPLIES_WITH_BOOKING: RouteName[] = [
   "createBooking",
@@ -19,55 +24,62 @@ const REPLIES_WITH_BOOKING: RouteName[] = [
   "cancelBooking",
 ];
 
-/** Browsers offer `randomUUID` only over HTTPS, and an office server may have none. */
-const newKey = (): string =>
-  Array.from(getRandomBytes(16), (byte) =>
-    byte.toString(16).padStart(2, "0"),
-  ).join("");
+/** A write that only sets values can be repeated as it is, and a key would refuse the change after it. */
+const needsKey = (name: RouteName): boolean =>
+  name === "editBooking" || ["POST", "DELETE"].includes(routes[name].method);
 
-/** Where the reply is the record itself, its screen shows the change without another round trip. */
-function keepReply(scope: Scope, name: RouteName, reply: unknown): void {
+/** Keeps a reply that is the record itself, so that its screen needs no round trip, and says what else changed. */
+function absorbReply(scope: Scope, name: RouteName, reply: unknown): Change {
   if (name === "updateCompany")
     queryClient.setQueryData(apiQuery(scope, "getCompany").queryKey, reply);
-  if (!REPLIES_WITH_BOOKING.includes(name)) return;
-  const { id } = reply as { id: string };
-  queryClient.setQueryData(
-    apiQuery(scope, "getBooking", { params: { id } }).queryKey,
-    reply,
-  );
+  const after = REPLIES_WITH_BOOKING.includes(name)
+    ? (reply as BookingSummary)
+    : undefined;
+  const id = after?.id ?? (reply as { bookingId?: string } | null)?.bookingId;
+  if (!id) return "anything";
+
+  const { queryKey } = apiQuery(scope, "getBooking", { params: { id } });
+  const before =
+    name === "createBooking"
+      ? after
+      : queryClient.getQueryData<BookingSummary>(queryKey);
+  if (after) queryClient.setQueryData(queryKey, after);
+  return before
+    ? { bookingId: id, stays: [before, after ?? before] }
+    : "anything";
 }
 
 /**
- * A call that the user asks for: a write or a download. It is never queued or repeated by itself.
- * Its idempotency key lasts until it succeeds, so trying again after a timeout cannot save twice.
+ * A call that the user asks for: a write or a download. It is never queued or repeated by itself,
+ * and trying again after a timeout cannot save twice.
  */
 export function useApiMutation<Name extends RouteName>(
   name: Name,
 ): UseMutationResult<CallResult<Name>, Error, ApiRequest<Name>> {
-  const current = useScope();
-  const key = useRef<string | null>(null);
-  const writes = routes[name].method !== "GET";
+  const { userId, companyId: currentId } = useScope();
+  const [key] = useState(() => new WriteKey());
   return useMutation({
     async mutationFn(request) {
-      const scope = {
-        ...current,
-        companyId: request.companyId ?? current.companyId,
-      };
-      if (writes) key.current ??= newKey();
-      try {
-        const reply = await callApi(name, {
+      const companyId = request.companyId ?? currentId;
+      const scope = { userId, companyId };
+      const call = (idempotencyKey?: string): Promise<CallResult<Name>> =>
+        callApi(name, {
           ...request,
-          companyId: scope.companyId,
-          idempotencyKey: key.current ?? undefined,
+          companyId,
+          idempotencyKey,
         } as CallRequest<Name>);
-        key.current = null;
-        keepReply(scope, name, reply);
-        if (writes) void refreshCompanyData(scope);
+      if (routes[name].method === "GET") return call();
+
+      try {
+        const reply = await (needsKey(name)
+          ? key.send(scope, name, request, call)
+          : call());
+        ownChanges.set({ companyId, change: absorbReply(scope, name, reply) });
         return reply;
       } catch (error) {
         // A conflict shows that what is on screen is out of date.
         if (error instanceof ApiError && error.status === 409)
-          void refreshCompanyData(scope);
+          ownChanges.set({ companyId, change: "anything" });
         throw error;
       }
     },

@@ -130,11 +130,3 @@ export function prefetchApi<Name extends RouteName>(
 ): Promise<void> {
   return queryClient.prefetchQuery(apiQuery(scope, name, request));
 }
-
-/** Marks all of a company's data as stale, and fetches again what is on screen. */
-export function refreshCompanyData({
-  userId,
-  companyId,
-}: Scope): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey: [userId, companyId] });
-}

@@ -1,12 +1,13 @@
 import type {
   CalendarRow,
-  LiveEvent,
+  Membership,
   RouteName,
 } from "@yacht-charter/protocol";
 import {
   addDays,
   addMonths,
   byStartDate,
+  dateIn,
   monthOf,
   overlaps,
   type PlainDate,
@@ -15,6 +16,8 @@ import { apiQuery } from "../api/queries";
 import { queryClient } from "../api/query-client";
 import { monthRequest } from "../api/shared-queries";
 import type { Scope } from "../session/hooks";
+import { session } from "../session/state";
+import type { Change } from "../sync/changes";
 import { setEssentials } from "./snapshot";
 
 type PackQuery = ReturnType<typeof apiQuery<RouteName>>;
@@ -25,80 +28,69 @@ const FURTHER_MONTHS = [-1, 2, 3];
 const DAY_LISTS = 8;
 const DETAIL_DAYS = 14;
 const MOST_DETAILS = 150;
-/** Details are many, so one that no event named is fetched again only at this age. */
-const DETAIL_LIFE_MS = 15 * 60_000;
+/** What no change has touched is fetched again only at this age. */
+const LIFE_MS = 15 * 60_000;
 
-/** What is fetched ahead of need, so that it opens with no signal. */
+/** What is fetched of one company ahead of need, so that it opens with no signal. */
 export class OfflinePack {
+  private readonly scope: Scope;
   private readonly changedBookings = new Set<string>();
 
   constructor(
-    private readonly scope: Scope,
-    private readonly today: PlainDate,
-    private readonly operator: boolean,
-  ) {}
-
-  note(event: LiveEvent): void {
-    if ("bookingId" in event) this.changedBookings.add(event.bookingId);
+    userId: string,
+    readonly company: Membership,
+  ) {
+    this.scope = { userId, companyId: company.id };
   }
 
-  /** One request at a time, so that the screen in use keeps most of a thin line. */
-  async fill(signal: AbortSignal): Promise<void> {
-    const basics = this.basics();
-    const further = FURTHER_MONTHS.map((offset) => this.month(offset));
-    const keepInOrder = (details: PackQuery[]): void =>
-      setEssentials(
-        [...basics, ...details, ...further].map(({ queryKey }) => queryKey),
-      );
-    const details = (): PackQuery[] =>
-      this.comingBookingIds().map((id) => this.detail(id));
-
-    keepInOrder(details());
-    for (const query of basics)
-      if (!signal.aborted) await queryClient.prefetchQuery(query);
-    if (signal.aborted) return;
-    keepInOrder(details());
-    for (const id of this.comingBookingIds())
-      if (!signal.aborted) await this.fillDetail(id);
-    for (const query of further)
-      if (!signal.aborted) await queryClient.prefetchQuery(query);
+  note(changes: Change[]): void {
+    for (const change of changes)
+      if (change !== "anything" && change.bookingId)
+        this.changedBookings.add(change.bookingId);
   }
 
-  private basics(): PackQuery[] {
-    const { scope, today } = this;
-    const fleet = [
-      apiQuery(scope, "listYachts"),
-      ...NEAR_MONTHS.map((offset) => this.month(offset)),
-    ];
-    if (!this.operator) return fleet;
-    const dayLists = Array.from({ length: DAY_LISTS }, (_, day) =>
-      apiQuery(scope, "listHandovers", {
-        query: { date: addDays(today, day) },
-      }),
-    );
-    return [...fleet, apiQuery(scope, "getCompany"), ...dayLists];
+  /** In order of need. The details follow from the months, so they are worked out only once those are taken. */
+  *queries(): Generator<PackQuery> {
+    const { scope, company } = this;
+    const today = dateIn(company.timeZone, new Date().toISOString());
+    yield apiQuery(scope, "listYachts");
+    yield* NEAR_MONTHS.map((offset) => this.month(today, offset));
+    if (company.role !== "agent") {
+      yield apiQuery(scope, "getCompany");
+      for (let day = 0; day < DAY_LISTS; day++)
+        yield apiQuery(scope, "listHandovers", {
+          query: { date: addDays(today, day) },
+        });
+    }
+    for (const id of this.comingBookingIds(today))
+      yield apiQuery(scope, "getBooking", { params: { id } });
+    yield* FURTHER_MONTHS.map((offset) => this.month(today, offset));
+  }
+
+  /** Details are many, and each reconnection marks all as stale. So only a change that names one counts. */
+  isDue({ queryKey }: PackQuery): boolean {
+    const state = queryClient.getQueryState(queryKey);
+    const id = (queryKey[3] as { params?: { id: string } }).params?.id;
+    const changed = id ? this.changedBookings.delete(id) : state?.isInvalidated;
+    return changed || Date.now() - (state?.dataUpdatedAt ?? 0) > LIFE_MS;
   }
 
   /** Offline, the weekly view is drawn from these too. */
-  private month(offset: number): PackQuery {
-    const month = addMonths(monthOf(this.today), offset);
+  private month(today: PlainDate, offset: number): PackQuery {
+    const month = addMonths(monthOf(today), offset);
     return apiQuery(this.scope, "listBookings", monthRequest(month));
   }
 
-  private detail(id: string): PackQuery {
-    return apiQuery(this.scope, "getBooking", { params: { id } });
-  }
-
   /** Under way, ending today or starting within two weeks, soonest first. */
-  private comingBookingIds(): string[] {
+  private comingBookingIds(today: PlainDate): string[] {
     const coming = {
-      startDate: addDays(this.today, -1),
-      endDate: addDays(this.today, DETAIL_DAYS + 1),
+      startDate: addDays(today, -1),
+      endDate: addDays(today, DETAIL_DAYS + 1),
     };
     const ids = NEAR_MONTHS.flatMap(
       (offset) =>
         queryClient.getQueryData<{ items: CalendarRow[] }>(
-          this.month(offset).queryKey,
+          this.month(today, offset).queryKey,
         )?.items ?? [],
     )
       .filter((row) => overlaps(row, coming))
@@ -106,13 +98,24 @@ export class OfflinePack {
       .flatMap(({ id }) => id ?? []);
     return [...new Set(ids)].slice(0, MOST_DETAILS);
   }
+}
 
-  private async fillDetail(id: string): Promise<void> {
-    const query = this.detail(id);
-    const age =
-      Date.now() -
-      (queryClient.getQueryState(query.queryKey)?.dataUpdatedAt ?? 0);
-    if (this.changedBookings.delete(id) || age > DETAIL_LIFE_MS)
-      await queryClient.prefetchQuery(query);
-  }
+/** The current company first, and one request at a time, so that the screen in use keeps most of a thin line. */
+export async function fillPacks(
+  packs: readonly OfflinePack[],
+  signal: AbortSignal,
+): Promise<void> {
+  const isCurrent = ({ company }: OfflinePack): number =>
+    Number(company.id === session.get().membership?.id);
+  const ordered = [...packs].sort((a, b) => isCurrent(b) - isCurrent(a));
+  setEssentials(() =>
+    ordered.flatMap((pack) =>
+      Array.from(pack.queries(), ({ queryKey }) => queryKey),
+    ),
+  );
+  for (const pack of ordered)
+    for (const query of pack.queries()) {
+      if (signal.aborted) return;
+      if (pack.isDue(query)) await queryClient.prefetchQuery(query);
+    }
 }

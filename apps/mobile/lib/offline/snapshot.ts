@@ -8,11 +8,11 @@ type SavedQuery = PersistedClient["clientState"]["queries"][number];
 /** In characters. Android gives AsyncStorage 6 MB in all, and Safari gives a page 5 MB. */
 const BUDGET = 2_000_000;
 
-let essentials = new Map<string, number>();
+let essentials = (): QueryKey[] => [];
 
 /** Where not everything fits, these queries are kept first, in this order. */
-export function setEssentials(keys: QueryKey[]): void {
-  essentials = new Map(keys.map((key, rank) => [hashKey(key), rank]));
+export function setEssentials(list: () => QueryKey[]): void {
+  essentials = list;
 }
 
 const isRecent = ({ state }: Pick<SavedQuery, "state">): boolean =>
@@ -39,15 +39,15 @@ function textOf({ queryKey, queryHash, state }: SavedQuery): string {
   return `[${JSON.stringify(queryKey)},${JSON.stringify(queryHash)},${state.dataUpdatedAt},${text}]`;
 }
 
-const rankOf = ({ queryHash }: SavedQuery): number =>
-  essentials.get(queryHash) ?? essentials.size;
-
 /** The essentials, then the most recent, as far as the budget goes. */
 export function writeSnapshot({
   buster,
   timestamp,
   clientState,
 }: PersistedClient): string {
+  const ranks = new Map(essentials().map((key, rank) => [hashKey(key), rank]));
+  const rankOf = ({ queryHash }: SavedQuery): number =>
+    ranks.get(queryHash) ?? ranks.size;
   const ranked = [...clientState.queries].sort(
     (a, b) =>
       rankOf(a) - rankOf(b) || b.state.dataUpdatedAt - a.state.dataUpdatedAt,

@@ -52,3 +52,19 @@ export const common = {
     danger: true,
   },
 };
+
+export const repeatedEntryText = {
+  names: {
+    recordPayment: "payment",
+    recordRefund: "refund",
+    recordPayout: "payout",
+    createInvoice: "invoice",
+    creditInvoice: "credit note",
+  },
+  title: (name: string): string => `Is this the same ${name}?`,
+  message: (name: string, amount: string, when: string): string =>
+    `Your ${name} of ${amount} on ${when} got no answer, so it may already be saved. If this is the same one, it will count only once.`,
+  same: (name: string): string => `Same ${name}`,
+  another: (name: string): string => `Another ${name}`,
+  notSent: (name: string): string => `This ${name} has not been sent.`,
+};

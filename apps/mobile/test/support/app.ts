@@ -10,10 +10,7 @@ import {
 } from "@testing-library/react-native";
 import type { Person, StandIn } from "@yacht-charter/stand-in";
 import { renderRouter } from "expo-router/testing-library";
-import {
-  openQuestion,
-  shownToast,
-} from "@/components/ui/overlays/overlay-state";
+import { openQuestion, shownToast } from "@/lib/overlays";
 import { queryClient } from "@/lib/api";
 import { tokenVault } from "@/lib/session/token-vault";
 import { device } from "./device";

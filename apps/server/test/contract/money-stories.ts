@@ -19,7 +19,7 @@ export const moneyStories = {
     const live = await owner.listen(company.id);
     const paid = await owner.call("recordPayment", payment(deposit, 2000));
     expect(await live.eventsBefore("invoice.changed")).toEqual([
-      { type: "booking.changed", bookingId },
+      { type: "booking.changed", bookingId, stays: [expect.anything()] },
     ]);
     expect(await owner.call("getInvoice", about(deposit))).toMatchObject({
       status: "partial",

@@ -15,7 +15,7 @@ import { Button } from "../button";
 import { Icon } from "../icon";
 import { themedStyles } from "../styles";
 import { Text } from "../text";
-import { openQuestion, openSheets, shownToast } from "./overlay-state";
+import { openQuestion, openSheets, shownToast } from "@/lib/overlays";
 
 /** Clears the action bar and the tab bar. */
 const TOAST_LIFT = 88;
@@ -46,7 +46,7 @@ function QuestionDialog(): ReactElement | null {
     Keyboard.dismiss();
     if (Platform.OS !== "android") return;
     const back = BackHandler.addEventListener("hardwareBackPress", () => {
-      question.answer(false);
+      question.answer("cancel");
       return true;
     });
     return () => back.remove();
@@ -74,12 +74,19 @@ function QuestionDialog(): ReactElement | null {
           <Button
             variant={question.danger ? "danger" : "primary"}
             label={question.confirmLabel}
-            onPress={() => question.answer(true)}
+            onPress={() => question.answer("confirm")}
           />
+          {question.otherLabel && (
+            <Button
+              variant="secondary"
+              label={question.otherLabel}
+              onPress={() => question.answer("other")}
+            />
+          )}
           <Button
-            variant="secondary"
+            variant={question.otherLabel ? "link" : "secondary"}
             label={question.cancelLabel ?? common.cancel}
-            onPress={() => question.answer(false)}
+            onPress={() => question.answer("cancel")}
           />
         </View>
       </View>

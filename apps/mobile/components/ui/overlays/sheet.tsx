@@ -23,8 +23,9 @@ import { IconButton } from "../button";
 import { OfflineBanner } from "../offline-banner";
 import { themedStyles } from "../styles";
 import { Text } from "../text";
+import { useUnloadWarning } from "../use-unload-warning";
 import { OverlayHost } from "./overlay-host";
-import { confirm, openQuestion, openSheets } from "./overlay-state";
+import { confirm, openQuestion, openSheets, shownToast } from "@/lib/overlays";
 
 /** iOS drops a modal that is presented while another is still leaving. */
 const HANDOVER_MS = Platform.OS === "ios" ? 400 : 0;
@@ -35,6 +36,8 @@ function useTurn(id: string): boolean {
   const [ready, setReady] = useState(HANDOVER_MS === 0);
   useEffect(() => {
     Keyboard.dismiss();
+    // It would cover the rows of a short sheet.
+    shownToast.set(null);
     openSheets.set([...openSheets.get(), id]);
     const wait = Math.min(HANDOVER_MS, lastClosedAt + HANDOVER_MS - Date.now());
     const timer = wait > 0 ? setTimeout(() => setReady(true), wait) : undefined;
@@ -74,10 +77,11 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const id = useId();
   const ready = useTurn(id);
+  useUnloadWarning(Boolean(dirty));
 
   async function close(): Promise<void> {
     const question = openQuestion.get();
-    if (question) question.answer(false);
+    if (question) question.answer("cancel");
     else if (!dirty || (await confirm(common.discardChanges))) onClose();
   }
 

@@ -1,11 +1,11 @@
 import { Injectable } from "@nestjs/common";
 import { Cron, CronExpression } from "@nestjs/schedule";
+import { limits } from "@yacht-charter/protocol";
 import { addHours } from "@yacht-charter/rules";
 import { Clock } from "../../common/clock.ts";
 import { Database } from "../../common/database/database.ts";
 
 const ROWS_PER_STEP = 2000;
-const IDEMPOTENCY_DAYS = 7;
 
 /** A row goes once its `column` is `afterHours` in the past. */
 const PERISHABLE = [
@@ -16,7 +16,7 @@ const PERISHABLE = [
   {
     table: "idempotency_keys",
     column: "created_at",
-    afterHours: IDEMPOTENCY_DAYS * 24,
+    afterHours: limits.idempotencyDays * 24,
   },
 ];
 

@@ -8,7 +8,7 @@ export interface Pace {
 
 /** Returns a function that asks for a run of `task`. Runs never overlap, and no request goes unserved. */
 export function paced(
-  task: () => Promise<unknown>,
+  task: () => unknown,
   { gatherMs, restMs = 0, signal }: Pace,
 ): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -22,12 +22,14 @@ export function paced(
 
   async function run(): Promise<void> {
     wanted = false;
-    await task().finally(() =>
+    try {
+      await task();
+    } finally {
       after(restMs, () => {
         busy = false;
         if (wanted) request();
-      }),
-    );
+      });
+    }
   }
 
   function request(): void {

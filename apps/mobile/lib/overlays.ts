@@ -1,12 +1,16 @@
-import { createStore } from "@/lib/store";
+import { createStore } from "./store";
 
 export interface Question {
   title: string;
   message?: string;
   confirmLabel: string;
+  /** A second way to go on. */
+  otherLabel?: string;
   cancelLabel?: string;
   danger?: boolean;
 }
+
+export type Answer = "confirm" | "other" | "cancel";
 
 export interface Toast {
   message: string;
@@ -18,22 +22,26 @@ const TOAST_MS = 4000;
 /** The ids of the open sheets, topmost last. */
 export const openSheets = createStore<string[]>([]);
 export const openQuestion = createStore<
-  (Question & { answer: (yes: boolean) => void }) | null
+  (Question & { answer: (answer: Answer) => void }) | null
 >(null);
 export const shownToast = createStore<Toast | null>(null);
 
-/** Resolves to whether the user agreed. */
-export function confirm(question: Question): Promise<boolean> {
-  openQuestion.get()?.answer(false);
+export function ask(question: Question): Promise<Answer> {
+  openQuestion.get()?.answer("cancel");
   return new Promise((resolve) =>
     openQuestion.set({
       ...question,
-      answer(yes) {
+      answer(answer) {
         openQuestion.set(null);
-        resolve(yes);
+        resolve(answer);
       },
     }),
   );
+}
+
+/** Resolves to whether the user agreed. */
+export async function confirm(question: Question): Promise<boolean> {
+  return (await ask(question)) === "confirm";
 }
 
 export function toast(message: string, { failed = false } = {}): void {
