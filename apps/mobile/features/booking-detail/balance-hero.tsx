@@ -1,14 +1,15 @@
 import type { BookingDetail } from "@yacht-charter/protocol";
-import { add } from "@yacht-charter/rules";
+import { add, sum } from "@yacht-charter/rules";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { Card, Inline, Pill, ProgressBar, Split, Text } from "@/components/ui";
+import { openInvoices } from "@/features/invoicing";
 import { useMembership } from "@/lib/session";
 import { bookingDetail as text } from "@/lib/strings/booking-detail";
 import { bookingForm } from "@/lib/strings/booking-form";
 import { deskText } from "@/lib/strings/desk";
 import { paymentStatusLooks } from "@/lib/strings/labels";
-import { useFormat } from "@/lib/use-format";
+import { useFormat, type Format } from "@/lib/use-format";
 import { useNow } from "@/lib/use-today";
 
 /** Beyond this many characters a figure takes smaller type, to stay on one line of a small phone. */
@@ -92,17 +93,34 @@ function Part({
   );
 }
 
+/** One date speaks for the unpaid sum only if one invoice makes it up. */
+function whenDue(
+  booking: BookingDetail,
+  { money, date }: Format,
+): string | undefined {
+  if (!booking.nextDueDate) return undefined;
+  const due = date(booking.nextDueDate);
+  const open = openInvoices(booking);
+  const overdue = open.filter((invoice) => invoice.overdue);
+  if (open.length === 1)
+    return overdue.length > 0 ? text.wasDue(due) : text.due(due);
+  return overdue.length > 0
+    ? text.overdue(money(sum(overdue.map(({ balance }) => balance))))
+    : text.nextDue(due);
+}
+
 /** What the client owes, or for an option what they would, and until when it holds. */
 export function BalanceHero({
   booking,
 }: {
   booking: BookingDetail;
 }): ReactElement {
-  const { money, date, instant } = useFormat();
+  const format = useFormat();
+  const { money, instant } = format;
   const now = useNow();
   const zone = bookingForm.expiryZone(useMembership().timeZone);
   const { balanceDue, paidAmount, unpaidAmount, uninvoicedAmount } = booking;
-  const { status, paymentStatus, optionExpiresAt, nextDueDate } = booking;
+  const { status, paymentStatus, optionExpiresAt } = booking;
 
   if (status === "option")
     return (
@@ -137,8 +155,6 @@ export function BalanceHero({
 
   // Of a cancelled booking, this is what is kept in place of the total.
   const owed = add(paidAmount, balanceDue);
-  const dueLine =
-    paymentStatus === "overdue" ? text.overdueSince : text.nextDue;
   return (
     <Hero
       label={text.balanceDue}
@@ -153,7 +169,7 @@ export function BalanceHero({
             <Part
               label={text.unpaid}
               amount={money(unpaidAmount)}
-              remark={nextDueDate ? dueLine(date(nextDueDate)) : undefined}
+              remark={whenDue(booking, format)}
             />
           )}
           {uninvoicedAmount > 0 && (

@@ -5,6 +5,7 @@ import {
   nightsOf,
   type PlainDate,
 } from "@yacht-charter/rules";
+import { router } from "expo-router";
 import type { ReactElement } from "react";
 import {
   Card,
@@ -97,7 +98,13 @@ export function ClientSection({ booking }: Props): ReactElement {
     .filter(Boolean)
     .join("\n");
   return (
-    <Section title={text.client}>
+    <Section
+      title={text.client}
+      action={{
+        label: clientPhone || clientEmail ? text.editClient : text.addContact,
+        onPress: () => router.push(`/bookings/${booking.id}/edit?step=client`),
+      }}
+    >
       <RowGroup>
         <Row icon="person-outline" title={clientName} subtitle={nationality} />
         {clientPhone !== "" && (

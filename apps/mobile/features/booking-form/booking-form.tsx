@@ -16,6 +16,7 @@ import { Keyboard, type ScrollView } from "react-native";
 import { Button, Screen, toast } from "@/components/ui";
 import { useSubmit } from "@/lib/forms";
 import { bookingForm as text } from "@/lib/strings/booking-form";
+import { common } from "@/lib/strings/common";
 import { unbroken } from "@/lib/unbroken";
 import { useFormat } from "@/lib/use-format";
 import { BlockFields, CharterStep } from "./charter-step";
@@ -111,6 +112,12 @@ export function BookingForm({
   const index = steps.indexOf(step);
   const retraces = !booking && stepped && index > steps.indexOf(firstStep);
 
+  // A field that is marked on another step is met on the way there.
+  const markedElsewhere =
+    error === common.checkFields &&
+    stepped &&
+    !fieldsOfStep[step].some((name) => name in form.formState.errors);
+
   const parts = { form, company, charter, booking };
   const titles = booking
     ? { charter: text.editTitle, block: text.editBlockTitle }
@@ -139,16 +146,17 @@ export function BookingForm({
             compact
             variant="secondary"
             label={isBlock ? text.bookInstead : text.blockTitle}
-            onPress={() =>
-              fill(form, { status: isBlock ? "option" : "blocked" })
-            }
+            onPress={() => {
+              form.clearErrors();
+              fill(form, { status: isBlock ? "option" : "blocked" });
+            }}
           />
         )
       }
       toolbar={stepped && <StepTabs current={step} onSelect={goTo} />}
       scrollRef={scroller}
       updatedAt={charter.updatedAt}
-      error={hidesError?.(error) ? null : error}
+      error={markedElsewhere || hidesError?.(error) ? null : error}
       footer={
         <FormFooter
           {...parts}

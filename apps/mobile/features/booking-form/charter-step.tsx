@@ -68,10 +68,10 @@ export function BlockFields(props: StepProps): ReactElement {
 
 export function CharterStep(props: StepProps): ReactElement {
   const { control } = props.form;
-  const { yacht, clash } = props.charter;
-  const [guests, checkIn, checkOut] = useWatch({
+  const { yacht, clash, overfull } = props.charter;
+  const [checkIn, checkOut] = useWatch({
     control,
-    name: ["guests", "checkInTime", "checkOutTime"],
+    name: ["checkInTime", "checkOutTime"],
   });
   const port = { control, kind: "name", placeholder: yacht?.base } as const;
   return (
@@ -99,13 +99,14 @@ export function CharterStep(props: StepProps): ReactElement {
           <SwitchField control={control} name="skipper" label={text.skipper} />
         </View>
       </View>
-      {yacht && guests > yacht.berths && (
+      {yacht && overfull ? (
         <Notice
           tone="danger"
           message={text.tooManyGuests(yacht.name, yacht.berths)}
         />
+      ) : (
+        <CharterHints {...props} kinds={["no_skipper_berth"]} />
       )}
-      <CharterHints {...props} kinds={["no_skipper_berth"]} />
       <SkipperOffer {...props} />
       <Split>
         <TextField {...port} name="embarkPort" label={text.embarkPort} />

@@ -6,6 +6,7 @@ import { QueryFallback, Screen } from "@/components/ui";
 import { useMembership } from "@/lib/session";
 import { bookingForm as text } from "@/lib/strings/booking-form";
 import { BookingForm } from "./booking-form";
+import { bookingLinkSchema } from "./booking-link";
 import { LeaveGuard, type Leave } from "./leave-guard";
 import { StaleNotice } from "./stale-notice";
 import { useBookingEdit } from "./use-booking-edit";
@@ -30,6 +31,7 @@ function EditBookingForm({
   yachts,
   booking: latest,
 }: FormSources & { booking: BookingDetail }): ReactElement {
+  const { step } = bookingLinkSchema.parse(useLocalSearchParams());
   const leave = useRef<Leave>(null);
   const { form, read, stale, startFromLatest, save } = useBookingEdit(
     latest,
@@ -47,6 +49,7 @@ function EditBookingForm({
         company={company}
         fleet={yachts.filter(({ id, active }) => active || id === read.yachtId)}
         booking={read}
+        firstStep={step}
         isOwn={(stay) => stay.id === read.id}
         save={save}
         hidesError={isDealtWith}

@@ -57,7 +57,9 @@ export function FormFooter({
           grow={!booking && !canHold}
           variant={booking ? "secondary" : "primary"}
           label={text.next}
-          disabled={step === "charter" && Boolean(charter.clash)}
+          disabled={
+            step === "charter" && (Boolean(charter.clash) || charter.overfull)
+          }
           onPress={onNext}
         />
       )}
@@ -76,9 +78,7 @@ function LiveTotal({
     control: form.control,
     name: ["yachtId", "basePrice", "discountPct", "extras"],
   });
-  const total = yachtId
-    ? totalOf({ basePrice, discountPct, extras })
-    : undefined;
+  const total = totalOf({ yachtId, basePrice, discountPct, extras });
   const figure = total === undefined ? text.unknownTotal : format.money(total);
   return (
     <View

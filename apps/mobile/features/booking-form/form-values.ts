@@ -98,11 +98,18 @@ export function fill(
     form.setValue(name, values[name] as never, { shouldDirty: true });
 }
 
-const priceTerms = terms.pick({ basePrice: true, discountPct: true });
+const priceTerms = terms.pick({
+  yachtId: true,
+  basePrice: true,
+  discountPct: true,
+});
 
-/** Nothing while the price or the discount is not one clear, allowed number. */
+/** Nothing without a yacht, or while the price or the discount is not one clear, allowed number. */
 export function totalOf(
-  values: Pick<BookingTerms, "basePrice" | "discountPct" | "extras">,
+  values: Pick<
+    BookingTerms,
+    "yachtId" | "basePrice" | "discountPct" | "extras"
+  >,
 ): Money | undefined {
   return priceTerms.safeParse(values).success
     ? bookingTotal(values)

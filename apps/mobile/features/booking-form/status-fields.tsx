@@ -4,7 +4,6 @@ import {
   DEPOSIT_DUE_DAYS,
   depositOf,
   OPTION_HOURS,
-  type Money,
 } from "@yacht-charter/rules";
 import { useState, type ReactElement } from "react";
 import { useController, useWatch } from "react-hook-form";
@@ -78,24 +77,22 @@ function ExpiryField({ form, company }: StepProps): ReactElement {
 }
 
 function FirstInvoice({ form, booking }: StepProps): ReactElement {
-  const format = useFormat();
+  const { money, date } = useFormat();
   const dueDate = addDays(useToday(), DEPOSIT_DUE_DAYS);
-  const { status, ...terms } = useSettledValues(form);
-  const total = totalOf(terms);
-  const money = (amount: Money | undefined): string =>
-    amount === undefined ? text.unknownTotal : format.money(amount);
+  const values = useSettledValues(form);
+  const total = totalOf(values);
 
   function message(): string {
     const { firstInvoice } = text;
     if (booking?.status === "confirmed")
       return firstInvoice.issuedStay(money(booking.invoicedAmount));
-    if (status === "confirmed")
+    if (values.status === "confirmed")
       return firstInvoice.confirmed(
-        money(total && depositOf(total)),
-        format.date(dueDate),
+        total === undefined ? firstInvoice.half : money(depositOf(total)),
+        date(dueDate),
       );
     return (booking ? firstInvoice.draftFollows : firstInvoice.option)(
-      money(total),
+      total === undefined ? firstInvoice.whole : money(total),
     );
   }
   return <Notice tone="confirmed" message={message()} />;

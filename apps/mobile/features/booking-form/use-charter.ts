@@ -16,6 +16,8 @@ export interface Charter extends YachtStays {
   yacht: Yacht | undefined;
   dates: DateRange;
   clash: YachtStay | undefined;
+  /** There are more guests than berths. */
+  overfull: boolean;
   /** Changes dates or yacht, and with them every default that follows. */
   move: (dates: DateRange, yachtId?: string) => void;
 }
@@ -32,9 +34,9 @@ export function useCharter(
   form: BookingFormState,
   { fleet, isOwn, refusal }: CharterOptions,
 ): Charter {
-  const [yachtId, startDate, endDate] = useWatch({
+  const [yachtId, startDate, endDate, guests] = useWatch({
     control: form.control,
-    name: ["yachtId", "startDate", "endDate"],
+    name: ["yachtId", "startDate", "endDate", "guests"],
   });
   const yachtWith = (wanted: string): Yacht | undefined =>
     fleet.find(({ id }) => id === wanted);
@@ -51,6 +53,7 @@ export function useCharter(
     yacht,
     dates: { startDate, endDate },
     clash: findClash(stays, { yachtId, startDate, endDate }),
+    overfull: yacht !== undefined && guests > yacht.berths,
     move: (dates, toId = yachtId) =>
       fill(
         form,

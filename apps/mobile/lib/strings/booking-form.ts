@@ -6,7 +6,7 @@ export const bookingForm = {
   editTitle: "Edit booking",
   blockTitle: "Block dates",
   editBlockTitle: "Edit block",
-  blockSubtitle: "No client, price or invoice",
+  blockSubtitle: "No client or invoice",
   bookInstead: "Book instead",
   steps: { charter: "Charter", client: "Client", price: "Price" },
   stepOf: (step: number, steps: number, name: string): string =>
@@ -111,7 +111,9 @@ export const bookingForm = {
     confirmed: (deposit: string, due: string): string =>
       `Saving issues a deposit invoice for ${deposit}, due ${due}.`,
     draftFollows: (total: string): string =>
-      `The draft invoice follows the total, ${total}.`,
+      `The draft invoice will be for ${total}.`,
+    whole: "the total",
+    half: "half the total",
     issuedStay: (invoiced: string): string =>
       `${invoiced} is already invoiced. Issued invoices stay as they are.`,
   },
