@@ -207,6 +207,10 @@ test("five taps and a name hold an option, which is then extended, confirmed and
     },
   });
   await expect(shown(page, "€1,000.00 paid of €5,850.00")).toBeVisible();
+  await operator.api.call("createInvoice", {
+    body: { bookingId: option.id, amount: 500, dueDate: addDays(today(), -2) },
+  });
+  await expect(shown(page, "€500.00 overdue")).toBeVisible();
   await screenshots(page, "booking-confirmed");
   await expectAccessible(page);
 

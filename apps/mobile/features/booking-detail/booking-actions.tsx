@@ -74,6 +74,7 @@ export function BookingActions({
   const invoice = invoiceToShare(booking);
   const sharePdf = (): void => void (invoice && share(invoice));
   const isOption = status === "option";
+  const isRequest = isOption && booking.requestedByAgent;
   const ended = status === "cancelled";
   const ending = endingOf(booking).action;
 
@@ -103,6 +104,12 @@ export function BookingActions({
       label: ended ? text.editDetails : text.edit,
       onPress: edit,
     },
+    isRequest && {
+      icon: "hourglass-outline",
+      label: text.extendTitle,
+      needsServer: true,
+      onPress: show("extend"),
+    },
     isOption && {
       icon: "share-outline",
       label: text.shareQuotation,
@@ -110,13 +117,14 @@ export function BookingActions({
       onPress: sharePdf,
     },
     { icon: "repeat-outline", label: text.bookAgain, onPress: bookAgain },
-    !ended && {
-      icon: "close-circle-outline",
-      label: ending,
-      danger: true,
-      needsServer: true,
-      onPress: show("cancel"),
-    },
+    !ended &&
+      !isRequest && {
+        icon: "close-circle-outline",
+        label: ending,
+        danger: true,
+        needsServer: true,
+        onPress: show("cancel"),
+      },
   ];
 
   const secondary = { variant: "secondary", grow: false } as const;
@@ -125,8 +133,8 @@ export function BookingActions({
       {isOption && (
         <SaveButton
           {...secondary}
-          label={text.extend}
-          onPress={show("extend")}
+          label={isRequest ? text.decline : text.extend}
+          onPress={show(isRequest ? "cancel" : "extend")}
         />
       )}
       {!isOption && invoice && (

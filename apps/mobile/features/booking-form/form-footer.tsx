@@ -1,16 +1,13 @@
 import { nightsOf } from "@yacht-charter/rules";
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
-import { StyleSheet, View } from "react-native";
-import { Button, SaveButton, Text } from "@/components/ui";
+import { Button, SaveButton } from "@/components/ui";
 import { bookingForm as text } from "@/lib/strings/booking-form";
 import { common } from "@/lib/strings/common";
 import { useFormat } from "@/lib/use-format";
+import { FooterTotal } from "./footer-total";
 import { totalOf, type Step } from "./form-values";
 import type { StepProps } from "./step-props";
-
-/** Beyond this many characters a total takes smaller type, to stay on one line beside two buttons. */
-const LONG_TOTAL = 10;
 
 interface FormFooterProps extends StepProps {
   /** Nothing where the form has no steps. */
@@ -79,28 +76,11 @@ function LiveTotal({
     name: ["yachtId", "basePrice", "discountPct", "extras"],
   });
   const total = totalOf({ yachtId, basePrice, discountPct, extras });
-  const figure = total === undefined ? text.unknownTotal : format.money(total);
   return (
-    <View
-      accessible
-      role="status"
-      aria-label={`${text.totalFor(nights)}: ${figure}`}
-      style={styles.total}
-    >
-      <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.3}>
-        {text.totalFor(nights)}
-      </Text>
-      <Text
-        tabular
-        strong
-        variant={figure.length > LONG_TOTAL ? "body" : "figure"}
-        color={total !== undefined && total < 0 ? "danger" : "text"}
-        maxFontSizeMultiplier={1.3}
-      >
-        {figure}
-      </Text>
-    </View>
+    <FooterTotal
+      label={text.totalFor(nights)}
+      figure={total === undefined ? text.unknownTotal : format.money(total)}
+      color={total !== undefined && total < 0 ? "danger" : "text"}
+    />
   );
 }
-
-const styles = StyleSheet.create({ total: { flexGrow: 1, flexShrink: 1 } });

@@ -12,6 +12,7 @@ export const bookingDetail = {
   confirmLabel: "Confirm",
   notYet: "Not yet",
   confirmed: "Booking confirmed",
+  decline: "Decline",
   extend: "Extend",
   extendTitle: "Extend option",
   extended: "Option extended",
