@@ -93,7 +93,9 @@ test("check 10: an invited agent's performance, from the invitation to the payou
   const month = `${formatDate(confirmedOn, "MMMM yyyy")}: €15,000, 2 bookings`;
   await button(page, month).click();
   await expect(shown(page, month)).toBeVisible();
-  await expect(button(page, /^Weber.*€600.00 commission/)).toHaveCount(2);
+  await expect(
+    button(page, /^Weber.*Confirmed .*€600.00 commission/),
+  ).toHaveCount(2);
   await screenshots(page, "performance");
   await expectAccessible(page);
 
@@ -120,7 +122,10 @@ test("check 10: an invited agent's performance, from the invitation to the payou
 
   await button(page, "Back").click();
   await expect(
-    button(page, /^1 Blue Horizon €15,000 Active 2 bookings €499.50 owed/),
+    button(
+      page,
+      /^1 Blue Horizon €15,000 2 bookings · 75% Active €499.50 owed/,
+    ),
   ).toBeVisible();
   await expectAccessible(page);
 });
@@ -156,11 +161,13 @@ test("an agent with two operators finds a week, requests it and checks their com
     .nth(2)
     .click();
   await textbox(page, "Client name").fill("Rossi");
-  await expect(shown(page, "£4,000.00")).toBeVisible();
+  await expect(shown(page, "£4,000.00")).toBeInViewport();
   await screenshots(page, "request");
   await expectAccessible(page);
   await button(page, "Send request").click();
-  await expect(shown(page, "Solent Yachts can confirm")).toBeVisible();
+  await expect(
+    shown(page, /^Solent Yachts can confirm.*Europe.Zagreb/),
+  ).toBeVisible();
   await screenshots(page, "agent-booking");
   await expectAccessible(page);
 

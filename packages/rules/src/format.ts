@@ -67,9 +67,14 @@ export function formatInstant(
   return formatInTimeZone(new Date(instant), timeZone, pattern);
 }
 
+const COUNTS = new Intl.NumberFormat("en");
+
+/** `21,490` */
+export const formatCount = (count: number): string => COUNTS.format(count);
+
 /** `1 night`, `7 nights` */
 export function countOf(count: number, one: string, many = `${one}s`): string {
-  return `${count} ${count === 1 ? one : many}`;
+  return `${formatCount(count)} ${count === 1 ? one : many}`;
 }
 
 /** Alphabetical, with "Aurora 2" before "Aurora 10". */

@@ -1,7 +1,9 @@
 import type { BookingSummary } from "@yacht-charter/protocol";
 import { nightsOf } from "@yacht-charter/rules";
+import { router } from "expo-router";
 import type { ReactElement } from "react";
 import {
+  Button,
   Card,
   confirm,
   KeyValue,
@@ -18,6 +20,7 @@ import { useMembership } from "@/lib/session";
 import { agentHomeText } from "@/lib/strings/agent-home";
 import { bookingStatusLooks, paymentStatusLooks } from "@/lib/strings/labels";
 import { useFormat } from "@/lib/use-format";
+import { useToday } from "@/lib/use-today";
 
 const text = agentHomeText.booking;
 
@@ -30,7 +33,8 @@ export function AgentBookingScreen({
   updatedAt?: number;
 }): ReactElement {
   const format = useFormat();
-  const operator = useMembership().name;
+  const today = useToday();
+  const { name: operator, timeZone } = useMembership();
   const cancel = useApiMutation("cancelBooking");
   const { id, status, optionExpiresAt, clientEmail, clientPhone } = booking;
 
@@ -42,6 +46,14 @@ export function AgentBookingScreen({
     );
   }
 
+  function requestAgain(): void {
+    const { yachtId, startDate, endDate, guests } = booking;
+    router.replace({
+      pathname: "/request",
+      params: { yachtId, startDate, endDate, guests, copyOf: id },
+    });
+  }
+
   return (
     <Screen
       title={booking.clientName}
@@ -50,13 +62,18 @@ export function AgentBookingScreen({
       updatedAt={updatedAt}
       error={cancel.error}
       footer={
-        status === "option" && (
+        status === "option" ? (
           <SaveButton
             variant="danger"
             label={text.withdraw}
             busy={cancel.isPending}
             onPress={withdraw}
           />
+        ) : (
+          status === "cancelled" &&
+          booking.startDate >= today && (
+            <Button grow label={text.requestAgain} onPress={requestAgain} />
+          )
         )
       }
     >
@@ -64,7 +81,11 @@ export function AgentBookingScreen({
         <Notice
           tone="warning"
           title={text.held}
-          message={text.heldUntil(operator, format.instant(optionExpiresAt))}
+          message={text.heldUntil(
+            operator,
+            format.instant(optionExpiresAt),
+            timeZone,
+          )}
         />
       )}
       {status === "cancelled" ? (

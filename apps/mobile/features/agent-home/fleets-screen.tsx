@@ -1,4 +1,9 @@
-import { formatPrice, type Yacht } from "@yacht-charter/rules";
+import {
+  formatPrice,
+  type Money,
+  type PlainDate,
+  type Yacht,
+} from "@yacht-charter/rules";
 import { router, useNavigation } from "expo-router";
 import type {
   NavigationProp,
@@ -9,6 +14,7 @@ import {
   Button,
   Card,
   EmptyState,
+  PickerSheet,
   QueryState,
   Row,
   RowGroup,
@@ -21,10 +27,11 @@ import { useApiQuery, useYachts } from "@/lib/api";
 import { switchCompany } from "@/lib/session";
 import { agentHomeText } from "@/lib/strings/agent-home";
 import { feedText } from "@/lib/strings/feeds";
+import { useToday } from "@/lib/use-today";
 import { useOperators, type Operator } from "./use-operators";
 
 const text = agentHomeText.fleets;
-const SHOWN_AT_FIRST = 8;
+const SHOWN = 8;
 
 /** An agent's home: each operator with their yachts. */
 export function FleetsScreen(): ReactElement {
@@ -46,11 +53,18 @@ export function FleetsScreen(): ReactElement {
   );
 }
 
-const lowestPrice = ({ weeklyPrice, seasons }: Yacht): number =>
-  Math.min(weeklyPrice, ...seasons.map((season) => season.weeklyPrice));
+/** Of the seasons still to come. */
+function weeklyPrices(
+  { weeklyPrice, seasons }: Yacht,
+  today: PlainDate,
+): Money[] {
+  const coming = seasons.filter(({ endDate }) => endDate > today);
+  return [weeklyPrice, ...coming.map((season) => season.weeklyPrice)];
+}
 
 function OperatorFleet({ operator }: { operator: Operator }): ReactElement {
-  const [expanded, setExpanded] = useState(false);
+  const [picking, setPicking] = useState(false);
+  const today = useToday();
   const tabs = useNavigation<NavigationProp<ParamListBase>>();
   const fleet = useApiQuery("listYachts", { companyId: operator.id });
 
@@ -60,24 +74,28 @@ function OperatorFleet({ operator }: { operator: Operator }): ReactElement {
   }
 
   // A plain link would stack these weeks on the last yacht seen, which may be another operator's.
-  function openWeeks({ id }: Yacht): void {
+  function openWeeks(id: string): void {
     switchCompany(operator.id);
     tabs.navigate("yachts", {
       state: { routes: [{ name: "[id]/index", params: { id } }] },
     });
   }
 
+  function priceOf(yacht: Yacht): string {
+    const prices = weeklyPrices(yacht, today);
+    const lowest = formatPrice(Math.min(...prices), operator.currency);
+    return new Set(prices).size > 1 ? text.from(lowest) : lowest;
+  }
+
   function rowOf(yacht: Yacht): ReactElement {
-    const price = formatPrice(lowestPrice(yacht), operator.currency);
     return (
       <Row
         key={yacht.id}
         title={yacht.name}
         subtitle={describeYacht(yacht)}
-        value={yacht.seasons.length > 0 ? text.from(price) : price}
+        value={priceOf(yacht)}
         trailing={<Text variant="caption">{text.perWeek}</Text>}
-        chevron
-        onPress={() => openWeeks(yacht)}
+        onPress={() => openWeeks(yacht.id)}
       />
     );
   }
@@ -97,12 +115,12 @@ function OperatorFleet({ operator }: { operator: Operator }): ReactElement {
             </Card>
           ) : (
             <RowGroup>
-              {(expanded ? items : items.slice(0, SHOWN_AT_FIRST)).map(rowOf)}
-              {!expanded && items.length > SHOWN_AT_FIRST && (
+              {items.slice(0, SHOWN).map(rowOf)}
+              {items.length > SHOWN && (
                 <Button
                   variant="link"
                   label={text.showAll(items.length)}
-                  onPress={() => setExpanded(true)}
+                  onPress={() => setPicking(true)}
                 />
               )}
               <Row
@@ -114,6 +132,18 @@ function OperatorFleet({ operator }: { operator: Operator }): ReactElement {
           )
         }
       </QueryState>
+      {picking && (
+        <PickerSheet
+          title={operator.name}
+          choices={(fleet.data?.items ?? []).map((yacht) => ({
+            value: yacht.id,
+            label: yacht.name,
+            detail: `${describeYacht(yacht)}\n${priceOf(yacht)} ${text.perWeek}`,
+          }))}
+          onSelect={openWeeks}
+          onClose={() => setPicking(false)}
+        />
+      )}
     </Section>
   );
 }

@@ -3,8 +3,6 @@ import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import {
   Button,
-  Chip,
-  ChipRow,
   EmptyState,
   PagedList,
   RowGroup,
@@ -14,12 +12,13 @@ import {
 } from "@/components/ui";
 import { BookingRow } from "@/features/desk/booking-row";
 import { useApiPages } from "@/lib/api";
-import { switchCompany, useMembership } from "@/lib/session";
+import { useMembership } from "@/lib/session";
 import { agentHomeText } from "@/lib/strings/agent-home";
 import { common } from "@/lib/strings/common";
 import { performanceText } from "@/lib/strings/performance";
 import { useDebounced } from "@/lib/use-debounced";
 import { useFormat } from "@/lib/use-format";
+import { OperatorChips } from "./operator-chips";
 import { OperatorCommissionRow } from "./operator-commission-row";
 import { useOperators } from "./use-operators";
 
@@ -31,10 +30,11 @@ export function MyBookingsScreen(): ReactElement {
   const current = useMembership();
   const operators = useOperators();
   const [search, setSearch] = useState("");
+  const [optionsOnly, setOptionsOnly] = useState(false);
   const q = useDebounced(search.trim());
   const bookings = useApiPages<"listBookings", BookingSummary>(
     "listBookings",
-    { query: q ? { q } : {} },
+    { query: { ...(q && { q }), ...(optionsOnly && { order: "expiry" }) } },
     { keepPrevious: true },
   );
 
@@ -54,20 +54,14 @@ export function MyBookingsScreen(): ReactElement {
           ))}
         </RowGroup>
       </Section>
-      <Section title={text.bookings}>
-        {operators.length > 1 && (
-          <ChipRow>
-            {operators.map(({ id, name }) => (
-              <Chip
-                key={id}
-                label={name}
-                aria-label={text.bookingsWith(name)}
-                selected={id === current.id}
-                onPress={() => switchCompany(id)}
-              />
-            ))}
-          </ChipRow>
-        )}
+      <Section
+        title={optionsOnly ? text.options : text.bookings}
+        action={{
+          label: optionsOnly ? text.showAll : text.showOptions,
+          onPress: () => setOptionsOnly(!optionsOnly),
+        }}
+      >
+        <OperatorChips />
         <SearchBox label={text.search} value={search} onChange={setSearch} />
       </Section>
     </>
@@ -102,7 +96,7 @@ export function MyBookingsScreen(): ReactElement {
           ) : (
             <EmptyState
               icon="bookmarks-outline"
-              title={text.emptyTitle}
+              title={optionsOnly ? text.noOptions : text.emptyTitle}
               message={text.emptyMessage}
               action={{
                 label: text.findWeek,

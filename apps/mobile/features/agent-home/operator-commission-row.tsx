@@ -1,7 +1,8 @@
 import { formatMoney } from "@yacht-charter/rules";
-import { router } from "expo-router";
-import type { ReactElement } from "react";
-import { Row, Text } from "@/components/ui";
+import { router, useFocusEffect } from "expo-router";
+import { useCallback, type ReactElement } from "react";
+import { Icon, Inline, Row, Text } from "@/components/ui";
+import { AmountRow } from "@/features/agents/amount-row";
 import { useApiQuery } from "@/lib/api";
 import { switchCompany } from "@/lib/session";
 import { agentHomeText } from "@/lib/strings/agent-home";
@@ -16,11 +17,15 @@ export function OperatorCommissionRow({
 }: {
   operator: Operator;
 }): ReactElement {
-  const { data, isFetching } = useApiQuery("getAgentPerformance", {
+  const { data, isFetching, refetch } = useApiQuery("getAgentPerformance", {
     companyId: id,
     params: { id: agentLinkId },
     query: {},
   });
+  // Only the current operator is heard live, so the others are asked again on each visit.
+  useFocusEffect(
+    useCallback(() => void refetch({ cancelRefetch: false }), [refetch]),
+  );
 
   function open(): void {
     switchCompany(id);
@@ -36,16 +41,22 @@ export function OperatorCommissionRow({
       />
     );
   return (
-    <Row
+    <AmountRow
       title={name}
-      subtitle={text.earned(formatMoney(data.commission, currency))}
-      value={formatMoney(Math.abs(data.commissionOwed), currency)}
-      trailing={
+      amount={formatMoney(Math.abs(data.commissionOwed), currency)}
+      note={
         <Text variant="caption">
-          {data.commissionOwed < 0 ? text.owing : text.owed}
+          {text.earned(formatMoney(data.commission, currency))}
         </Text>
       }
-      chevron
+      amountNote={
+        <Inline gap="xs">
+          <Text variant="caption">
+            {data.commissionOwed < 0 ? text.owing : text.owed}
+          </Text>
+          <Icon name="chevron-forward" size={16} color="muted" />
+        </Inline>
+      }
       onPress={open}
     />
   );

@@ -1,40 +1,49 @@
-import { bookingTermsInput, field } from "@yacht-charter/protocol";
 import {
-  describeClash,
+  bookingTermsInput,
+  field,
+  type BookingSummary,
+} from "@yacht-charter/protocol";
+import {
   findClash,
+  listPrice,
   monthOf,
-  nextChangeover,
+  nightsOf,
+  OPTION_HOURS,
   usualGuests,
-  weeksFrom,
   type DateRange,
-  type PlainDate,
   type Yacht,
 } from "@yacht-charter/rules";
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
-import type * as z from "zod";
 import {
   EmptyState,
-  Notice,
   QueryFallback,
   SaveButton,
   Screen,
   SelectField,
   StepperField,
+  Text,
   TextField,
   toast,
   useLeaveGuard,
 } from "@/components/ui";
+import {
+  bookingLinkSchema,
+  linkedDates,
+  type BookingLink,
+} from "@/features/booking-form/booking-link";
+import { ClashNotice } from "@/features/booking-form/clash-notice";
+import { FooterTotal } from "@/features/booking-form/footer-total";
 import { StayPicker } from "@/features/booking-form/stay-picker";
 import { useYachtStays } from "@/features/booking-form/use-yacht-stays";
 import { describeYacht } from "@/features/yachts/describe-yacht";
-import { useApiMutation, useYachts } from "@/lib/api";
+import { useApiMutation, useApiQuery, useYachts } from "@/lib/api";
 import { useSubmit, useZodForm } from "@/lib/forms";
 import { useMembership } from "@/lib/session";
 import { agentHomeText } from "@/lib/strings/agent-home";
+import { useFormat } from "@/lib/use-format";
 import { useToday } from "@/lib/use-today";
-import { RequestPrice } from "./request-price";
 
 const text = agentHomeText.request;
 
@@ -49,41 +58,19 @@ const requestInput = bookingTermsInput
   })
   .extend({ clientName: field.requiredLine });
 
-type Params = Partial<
-  Record<"yachtId" | "startDate" | "endDate" | "guests", string>
->;
-
-/** A link's values are taken only where they make sense. */
-function startingValues(
-  params: Params,
-  yacht: Yacht,
-  today: PlainDate,
-): z.input<typeof requestInput> {
-  const startDate =
-    field.date.safeParse(params.startDate).data ??
-    nextChangeover(today, yacht.changeoverDay);
-  const endDate = field.date.safeParse(params.endDate).data;
-  return {
-    yachtId: yacht.id,
-    ...(endDate && endDate > startDate
-      ? { startDate, endDate }
-      : weeksFrom(startDate)),
-    guests:
-      field.queryNumber(1, yacht.berths).safeParse(params.guests).data ??
-      usualGuests(yacht),
-    clientName: "",
-    clientEmail: "",
-    clientPhone: "",
-  };
-}
-
 /** An agent asks for an option on behalf of a client. */
 export function RequestScreen(): ReactElement {
-  const params = useLocalSearchParams<Params>();
+  const link = bookingLinkSchema.parse(useLocalSearchParams());
   const yachts = useYachts();
+  const original = useApiQuery(
+    "getBooking",
+    { params: { id: link.copyOf ?? "" } },
+    { enabled: Boolean(link.copyOf) },
+  ).data;
   const fleet = yachts.data ?? [];
-  const yacht = fleet.find(({ id }) => id === params.yachtId) ?? fleet[0];
-  if (yacht) return <RequestForm {...{ fleet, params }} firstYacht={yacht} />;
+  const yacht = fleet.find(({ id }) => id === link.yachtId) ?? fleet[0];
+  if (yacht)
+    return <RequestForm {...{ fleet, link, original }} firstYacht={yacht} />;
   return (
     <Screen title={text.title}>
       {yachts.data ? (
@@ -101,17 +88,26 @@ export function RequestScreen(): ReactElement {
 function RequestForm({
   fleet,
   firstYacht,
-  params,
+  link,
+  original,
 }: {
   fleet: Yacht[];
   firstYacht: Yacht;
-  params: Params;
+  link: BookingLink;
+  /** The booking that is being requested again. */
+  original?: BookingSummary;
 }): ReactElement {
   const today = useToday();
-  const form = useZodForm(
-    requestInput,
-    startingValues(params, firstYacht, today),
-  );
+  const { money } = useFormat();
+  const operator = useMembership().name;
+  const form = useZodForm(requestInput, {
+    yachtId: firstYacht.id,
+    ...linkedDates(link, firstYacht, today),
+    guests: Math.min(link.guests ?? usualGuests(firstYacht), firstYacht.berths),
+    clientName: original?.clientName ?? "",
+    clientEmail: original?.clientEmail ?? "",
+    clientPhone: original?.clientPhone ?? "",
+  });
   const { control, formState } = form;
   const [yachtId, startDate, endDate] = useWatch({
     control,
@@ -119,7 +115,7 @@ function RequestForm({
   });
   const dates = { startDate, endDate };
   const yacht = fleet.find(({ id }) => id === yachtId);
-  const { stays } = useYachtStays(yacht?.id, monthOf(startDate));
+  const { stays, state } = useYachtStays(yacht?.id, monthOf(startDate));
   const leave = useLeaveGuard(formState.isDirty);
   const request = useApiMutation("createBooking");
   const { submit, busy, error } = useSubmit(form, async (body) => {
@@ -144,9 +140,19 @@ function RequestForm({
   return (
     <Screen
       title={text.title}
-      subtitle={useMembership().name}
+      subtitle={operator}
       error={error}
-      footer={<SaveButton label={text.send} busy={busy} onPress={submit} />}
+      footer={
+        <>
+          {yacht && (
+            <FooterTotal
+              label={text.listPrice(nightsOf(dates))}
+              figure={money(listPrice(yacht, dates))}
+            />
+          )}
+          <SaveButton label={text.send} busy={busy} onPress={submit} />
+        </>
+      }
     >
       <SelectField
         control={control}
@@ -168,13 +174,7 @@ function RequestForm({
           endDate: formState.errors.endDate?.message,
         }}
       />
-      {yacht && clash && (
-        <Notice
-          tone="danger"
-          title={text.taken(yacht.name)}
-          message={describeClash(clash)}
-        />
-      )}
+      <ClashNotice charter={{ yacht, clash, state }} />
       <TextField
         control={control}
         name="clientName"
@@ -201,7 +201,7 @@ function RequestForm({
         kind="phone"
         label={text.clientPhone}
       />
-      {yacht && <RequestPrice yacht={yacht} dates={dates} />}
+      <Text variant="caption">{text.hint(operator, OPTION_HOURS)}</Text>
     </Screen>
   );
 }

@@ -19,6 +19,7 @@ import { agentsText } from "@/lib/strings/agents";
 import { choicesOf } from "@/lib/strings/labels";
 import { AgentRow } from "./agent-row";
 import { OpenRequests } from "./open-requests";
+import { Outdated } from "./outdated";
 import { PeriodChips } from "./period-chips";
 import { SalesSplitCard } from "./sales-split-card";
 
@@ -49,7 +50,9 @@ export function AgentsScreen(): ReactElement {
       <PeriodChips period={period} onChange={setPeriod} />
       {data && (
         <>
-          <SalesSplitCard ranking={data} />
+          <Outdated when={ranking.isPlaceholderData}>
+            <SalesSplitCard ranking={data} />
+          </Outdated>
           <Section
             title={text.ranking}
             action={{
@@ -85,7 +88,11 @@ export function AgentsScreen(): ReactElement {
           items={agents}
           header={header}
           keyOf={({ id }) => id}
-          renderItem={(agent) => <AgentRow agent={agent} period={period} />}
+          renderItem={(agent) => (
+            <Outdated when={ranking.isPlaceholderData}>
+              <AgentRow agent={agent} period={period} />
+            </Outdated>
+          )}
           empty={<QueryFallback query={ranking} />}
         />
       )}

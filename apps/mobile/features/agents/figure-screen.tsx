@@ -46,14 +46,14 @@ export function FigureScreen(): ReactElement {
       </Screen>
     );
 
-  const figures = figuresOf(data, period, format);
+  const figures = figuresOf(data, period, format, company.role);
   const figure = figures[name] ?? figures.bookedValue;
   const party =
     company.role === "agent" ? company.name : agentNameOf(data.agent);
   return (
     <Screen
       title={figure.label}
-      subtitle={`${party} · ${figure.covers ?? describePeriod(period)}`}
+      subtitle={`${figure.covers ?? describePeriod(period)} · ${party}`}
       scroll={false}
       updatedAt={performance.dataUpdatedAt}
     >

@@ -1,10 +1,13 @@
 import type { AgentPerformance } from "@yacht-charter/protocol";
 import {
+  commissionBaseNames,
   describePeriod,
+  formatCount,
   percentageOf,
   type BookingGroup,
   type Money,
   type ReportPeriod,
+  type Role,
 } from "@yacht-charter/rules";
 import { router } from "expo-router";
 import type { Ink } from "@/components/ui";
@@ -52,9 +55,10 @@ function changeLook(pct: number | null): Pick<Figure, "value" | "color"> {
 function owedLook(
   owed: Money,
   { from, to }: ReportPeriod,
+  role: Role,
 ): Pick<Figure, "label" | "color"> {
-  const { label, negativeLabel, allTime } = text.commissionOwed;
-  const name = owed < 0 ? negativeLabel : label;
+  const { label, agentOwes, youOwe, allTime } = text.commissionOwed;
+  const name = owed >= 0 ? label : role === "agent" ? youOwe : agentOwes;
   return {
     label: from || to ? allTime(name) : name,
     ...(owed !== 0 && { color: owed < 0 ? "danger" : "warning" }),
@@ -66,6 +70,7 @@ export function figuresOf(
   data: AgentPerformance,
   period: ReportPeriod,
   { price }: Format,
+  role: Role,
 ): Figures {
   const list = (
     source: Evidence["source"],
@@ -75,7 +80,12 @@ export function figuresOf(
   const sold = list("confirmed");
   const soldIn = ({ from, to }: ReportPeriod): Evidence =>
     list("confirmed", describePeriod({ from, to }), { from, to });
-  const { standing, commissionOwed: owed, averageBooking: average } = data;
+  const {
+    agent,
+    standing,
+    commissionOwed: owed,
+    averageBooking: average,
+  } = data;
   const { current, previous, changePct } = data.yearOnYear;
   const bookedValue = price(data.bookedValue);
   const wonPct = percentageOf(data.optionsWon, data.optionsClosed);
@@ -89,13 +99,17 @@ export function figuresOf(
     },
     bookingsCount: {
       ...text.bookingsCount,
-      value: String(data.bookingsCount),
+      value: formatCount(data.bookingsCount),
       evidence: [sold],
     },
     commission: {
       ...text.commission,
       value: price(data.commission),
-      working: text.commission.working(bookedValue),
+      working: text.commission.working(
+        bookedValue,
+        agent.defaultCommissionPct,
+        commissionBaseNames[agent.commissionBase],
+      ),
       evidence: [sold],
     },
     paidOut: {
@@ -105,7 +119,7 @@ export function figuresOf(
     },
     commissionOwed: {
       ...text.commissionOwed,
-      ...owedLook(owed, period),
+      ...owedLook(owed, period, role),
       value: price(Math.abs(owed)),
       working: text.commissionOwed.working(
         price(data.allTimeCommission),
@@ -119,8 +133,8 @@ export function figuresOf(
     },
     optionsWon: {
       ...text.optionsWon,
-      value: String(data.optionsWon),
-      suffix: `/ ${data.optionsClosed}`,
+      value: formatCount(data.optionsWon),
+      suffix: `/ ${formatCount(data.optionsClosed)}`,
       working: wonPct === null ? undefined : text.optionsWon.working(wonPct),
       evidence: [
         list("won", text.optionsWon.won),
@@ -142,17 +156,17 @@ export function figuresOf(
     },
     openOptions: {
       ...text.openOptions,
-      value: String(data.openOptions),
+      value: formatCount(data.openOptions),
       working: text.openOptions.working(
         price(data.openOptionsValue),
-        data.agent.maxOpenOptions,
+        agent.maxOpenOptions,
       ),
       covers: performanceText.rightNow,
       evidence: [list("open")],
     },
     cancellations: {
       ...text.cancellations,
-      value: String(data.cancellations),
+      value: formatCount(data.cancellations),
       working: text.cancellations.working(price(data.cancelledValue)),
       evidence: [list("cancelled")],
     },

@@ -10,6 +10,7 @@ import {
 } from "@/components/ui";
 import { useApiMutation } from "@/lib/api";
 import { agentsText } from "@/lib/strings/agents";
+import { invitingText } from "@/lib/strings/invitations";
 import { useFormat } from "@/lib/use-format";
 
 const text = agentsText.invitation;
@@ -48,7 +49,8 @@ export function InvitationNotice({
       { body: { email, defaultCommissionPct } },
       {
         onSuccess: ({ delivery }) =>
-          delivery !== "failed" && toast(text.sent[delivery]),
+          delivery !== "failed" &&
+          toast(invitingText.delivered[delivery](email)),
       },
     );
 
@@ -59,7 +61,7 @@ export function InvitationNotice({
       <SaveButton
         variant="secondary"
         icon="mail-outline"
-        label={status === "revoked" ? text.inviteAgain : text.sendAgain}
+        label={status === "revoked" ? text.inviteAgain : invitingText.sendAgain}
         busy={invite.isPending}
         onPress={send}
       />

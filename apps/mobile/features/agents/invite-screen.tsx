@@ -13,9 +13,8 @@ import {
 import { useApiMutation } from "@/lib/api";
 import { useSubmit, useZodForm } from "@/lib/forms";
 import { agentsText } from "@/lib/strings/agents";
+import { invitingText } from "@/lib/strings/invitations";
 import { AgentTermsFields } from "./agent-terms-fields";
-
-const { invitation: text, terms } = agentsText;
 
 export function InviteScreen(): ReactElement {
   const form = useZodForm(routes.inviteAgent.body, {
@@ -31,20 +30,22 @@ export function InviteScreen(): ReactElement {
     if (delivery === "failed")
       return leave(() => router.replace(`/agents/${id}?unsent=1`));
     leave();
-    toast(text.sent[delivery]);
+    toast(invitingText.delivered[delivery](body.email));
   });
   return (
     <Screen
-      title={text.title}
+      title={agentsText.invitation.title}
       error={error}
-      footer={<SaveButton label={text.send} busy={busy} onPress={submit} />}
+      footer={
+        <SaveButton label={invitingText.send} busy={busy} onPress={submit} />
+      }
     >
       <TextField
         control={form.control}
         name="email"
         kind="email"
-        label={terms.email}
-        hint={terms.emailHint}
+        label={invitingText.email}
+        hint={invitingText.emailHint}
       />
       <FormProvider {...form}>
         <AgentTermsFields />

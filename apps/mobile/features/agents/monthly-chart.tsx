@@ -18,6 +18,12 @@ import { MonthBars } from "./month-bars";
 
 const text = performanceText.chart;
 
+const title = (
+  <Text role="heading" aria-level={2} strong>
+    {text.title}
+  </Text>
+);
+
 const nameOf = ({ month }: MonthlySales): string =>
   describePeriod(periodOfMonth(month));
 
@@ -40,17 +46,19 @@ export function MonthlyChart({
     : months.find(({ month }) => month === selected);
   const describe = (sales: MonthlySales): string =>
     text.month(nameOf(sales), price(sales.bookedValue), sales.bookingsCount);
-  const summary = months.some(({ bookingsCount }) => bookingsCount > 0)
-    ? text.total(price(sum(values)))
-    : text.empty;
 
+  if (months.every(({ bookingsCount }) => bookingsCount === 0))
+    return (
+      <Card gap="xs">
+        {title}
+        <Text variant="caption">{text.empty}</Text>
+      </Card>
+    );
   return (
     <Card style={styles.card}>
       <Inline style={styles.head}>
         <View style={styles.titles}>
-          <Text role="heading" aria-level={2} strong>
-            {text.title}
-          </Text>
+          {title}
           <Text
             variant="caption"
             tabular
@@ -58,7 +66,7 @@ export function MonthlyChart({
             strong={Boolean(chosen)}
             color={chosen ? "accent" : "muted"}
           >
-            {chosen ? describe(chosen) : summary}
+            {chosen ? describe(chosen) : text.total(price(sum(values)))}
           </Text>
         </View>
         <IconButton

@@ -13,8 +13,12 @@ export function OpenRequests(): ReactElement | null {
   const { data, firstPage, loadMore } = useApiPages("listAgentRequests");
   if (!data?.length || !firstPage) return null;
   const shown = expanded ? data : data.slice(0, SHOWN_AT_FIRST);
+  const fold = { label: text.fewerRequests, onPress: () => setExpanded(false) };
   return (
-    <Section title={text.requests(firstPage.count)}>
+    <Section
+      title={text.requests(firstPage.count)}
+      action={expanded ? fold : undefined}
+    >
       <RowGroup>
         {shown.map((request) => (
           <BookingRow

@@ -12,6 +12,7 @@ import {
 import { messageOf, useApiMutation } from "@/lib/api";
 import { useMembership } from "@/lib/session";
 import { agentsText as text } from "@/lib/strings/agents";
+import { invitingText } from "@/lib/strings/invitations";
 import { performanceText } from "@/lib/strings/performance";
 import { EditAgentSheet } from "./edit-agent-sheet";
 import { RecordPayoutSheet } from "./record-payout-sheet";
@@ -31,14 +32,15 @@ export function PerformanceActions({
   const [sheet, setSheet] = useState<OpenSheet>(null);
   const revocation = useApiMutation("revokeAgent");
   const onClose = (): void => setSheet(null);
+  const ending =
+    agent.status === "active" ? text.revocation : invitingText.withdrawal;
 
   async function revoke(): Promise<void> {
-    const title = text.invitation.revokeTitle(agentNameOf(agent));
-    if (!(await confirm({ title, ...text.invitation.askRevoke }))) return;
+    if (!(await confirm(ending.ask(agentNameOf(agent))))) return;
     revocation.mutate(
       { params: { id: agent.id } },
       {
-        onSuccess: () => toast(text.invitation.accessRevoked),
+        onSuccess: () => toast(ending.done),
         onError: (error) => toast(messageOf(error), { failed: true }),
       },
     );
@@ -92,7 +94,7 @@ export function PerformanceActions({
               onPress: () => setSheet("edit"),
             },
             agent.status !== "revoked" && {
-              label: text.invitation.revoke,
+              label: ending.label,
               icon: "person-remove-outline",
               danger: true,
               needsServer: true,

@@ -25,6 +25,7 @@ import { figuresOf, openFigure, type FigureName } from "./figures";
 import { InvitationNotice } from "./invitation-notice";
 import { LatestBookings } from "./latest-bookings";
 import { MonthlyChart } from "./monthly-chart";
+import { Outdated } from "./outdated";
 import { LatestPayouts } from "./payout-list";
 import { PerformanceActions } from "./performance-actions";
 import { PeriodChips } from "./period-chips";
@@ -67,7 +68,11 @@ export function PerformanceScreen(): ReactElement {
       )}
       <PeriodChips period={period} onChange={setPeriod} />
       <QueryState query={performance}>
-        {(loaded) => <Report data={loaded} period={period} />}
+        {(loaded) => (
+          <Outdated when={performance.isPlaceholderData}>
+            <Report data={loaded} period={period} />
+          </Outdated>
+        )}
       </QueryState>
     </Screen>
   );
@@ -81,7 +86,7 @@ function Report({
   period: ReportPeriod;
 }): ReactElement {
   const agentLinkId = data.agent.id;
-  const figures = figuresOf(data, period, useFormat());
+  const figures = figuresOf(data, period, useFormat(), useMembership().role);
   const onOpen = (name: FigureName): void =>
     openFigure(agentLinkId, name, period);
   return (

@@ -31,7 +31,7 @@ type Preset = [label: string, period: ReportPeriod];
 const usualPeriods = (today: PlainDate): Preset[] => [
   [text.allTime, {}],
   [text.twelveMonths, chartPeriod(today)],
-  [text.thisYear, periodOfYear(yearOf(today))],
+  [String(yearOf(today)), periodOfYear(yearOf(today))],
 ];
 
 const otherPeriods = (today: PlainDate): Preset[] => [

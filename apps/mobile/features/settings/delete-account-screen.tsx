@@ -40,11 +40,7 @@ export function DeleteAccountScreen(): ReactElement {
         />
       }
     >
-      <Notice
-        tone="warning"
-        title={text.ask.message}
-        message={text.consequences}
-      />
+      <Notice tone="warning" title={text.warning} message={text.consequences} />
       {me.companies.length > 0 && (
         <Section title={text.companies}>
           <CompanyRows companies={me.companies} />

@@ -3,6 +3,7 @@ import { memberRoles } from "@yacht-charter/rules";
 import type { ReactElement } from "react";
 import { ChipsField, SaveButton, Sheet, TextField } from "@/components/ui";
 import { useSubmit, useZodForm } from "@/lib/forms";
+import { invitingText } from "@/lib/strings/invitations";
 import { roleLabels } from "@/lib/strings/labels";
 import { membersText as text } from "@/lib/strings/settings";
 import { useInviteMember } from "./use-invite-member";
@@ -31,14 +32,16 @@ export function InviteMemberSheet({
       onClose={onClose}
       dirty={form.formState.isDirty}
       error={error}
-      footer={<SaveButton label={text.send} busy={busy} onPress={submit} />}
+      footer={
+        <SaveButton label={invitingText.send} busy={busy} onPress={submit} />
+      }
     >
       <TextField
         control={form.control}
         name="email"
         kind="email"
-        label={text.email}
-        hint={text.emailHint}
+        label={invitingText.email}
+        hint={invitingText.emailHint}
       />
       <ChipsField
         control={form.control}

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { confirm, goBack, MenuSheet, toast } from "@/components/ui";
 import { messageOf, useApiMutation } from "@/lib/api";
 import { refreshMe, useSession } from "@/lib/session";
+import { invitingText } from "@/lib/strings/invitations";
 import { membersText as text } from "@/lib/strings/settings";
 import { useInviteMember } from "./use-invite-member";
 
@@ -24,6 +25,7 @@ export function MemberMenu({
   const isMe = member.userId === useSession().me?.id;
   const otherRole = role === "owner" ? "staff" : "owner";
   const lastOwner = isLastOwner(members, member);
+  const ending = status === "active" ? text.removal : invitingText.withdrawal;
   const invite = useInviteMember();
   const change = useApiMutation("changeMemberRole");
   const removal = useApiMutation("removeMember");
@@ -44,15 +46,9 @@ export function MemberMenu({
   }
 
   async function remove(): Promise<void> {
-    const agreed = await confirm({
-      title: text.askRemove(email),
-      message: status === "active" ? text.removeHint : undefined,
-      confirmLabel: text.remove,
-      danger: true,
-    });
-    if (!agreed) return;
+    if (!(await confirm(ending.ask(email)))) return;
     await removal.mutateAsync({ params: { id } });
-    toast(text.removed(email));
+    toast(ending.done);
   }
 
   return (
@@ -61,7 +57,7 @@ export function MemberMenu({
       onClose={onClose}
       actions={[
         status !== "active" && {
-          label: text.resend,
+          label: invitingText.sendAgain,
           icon: "mail-outline",
           needsServer: true,
           onPress: showingFailure(() => invite({ email, role })),
@@ -75,7 +71,7 @@ export function MemberMenu({
           onPress: showingFailure(changeRole),
         },
         !isMe && {
-          label: status === "active" ? text.remove : text.withdraw,
+          label: ending.label,
           icon: "person-remove-outline",
           danger: true,
           needsServer: true,

@@ -1,4 +1,4 @@
-import { dateIn, formatDate, type Member } from "@yacht-charter/rules";
+import type { Member } from "@yacht-charter/rules";
 import { useState, type ReactElement } from "react";
 import {
   Pill,
@@ -13,11 +13,13 @@ import { useApiQuery } from "@/lib/api";
 import { useMembership, useSession } from "@/lib/session";
 import { roleLabels } from "@/lib/strings/labels";
 import { membersText as text, settingsText } from "@/lib/strings/settings";
+import { useFormat } from "@/lib/use-format";
 import { InviteMemberSheet } from "./invite-member-sheet";
 import { MemberMenu } from "./member-menu";
 
 export function MembersScreen(): ReactElement {
-  const { name, role, timeZone } = useMembership();
+  const { name, role } = useMembership();
+  const format = useFormat();
   const { me } = useSession();
   const query = useApiQuery("listMembers");
   const [inviting, setInviting] = useState(false);
@@ -30,7 +32,7 @@ export function MembersScreen(): ReactElement {
       roleLabels[member.role],
       member.userId === me?.id && text.you,
       member.status !== "active" &&
-        text.invitedOn(formatDate(dateIn(timeZone, member.invitedAt), "d MMM")),
+        text.invitedOn(format.instant(member.invitedAt, "d MMM")),
     ]
       .filter(Boolean)
       .join(" · ");

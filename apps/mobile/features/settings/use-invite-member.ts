@@ -1,7 +1,7 @@
 import type { RouteBody } from "@yacht-charter/protocol";
 import { toast } from "@/components/ui";
 import { useApiMutation } from "@/lib/api";
-import { membersText as text } from "@/lib/strings/settings";
+import { invitingText } from "@/lib/strings/invitations";
 
 /** Invites, or invites again, and says what became of the mail. */
 export function useInviteMember(): (
@@ -10,6 +10,8 @@ export function useInviteMember(): (
   const invite = useApiMutation("inviteMember");
   return async (body) => {
     const { delivery, email } = await invite.mutateAsync({ body });
-    toast(text.delivered[delivery](email), { failed: delivery === "failed" });
+    toast(invitingText.delivered[delivery](email), {
+      failed: delivery === "failed",
+    });
   };
 }

@@ -8,7 +8,7 @@ export const agentHomeText = {
     availabilityOf: (operator: string): string => `Availability of ${operator}`,
     from: (price: string): string => `from ${price}`,
     perWeek: "a week",
-    showAll: (count: number): string => `Show all ${count} yachts`,
+    showAll: (count: number): string => `All ${count} yachts`,
     noYachts: "This operator has no yachts on offer yet.",
     noneTitle: "You are not an agent for anyone",
     noneMessage: "An operator's fleet shows here once they invite you.",
@@ -22,10 +22,9 @@ export const agentHomeText = {
     clientEmail: "Client email (optional)",
     clientPhone: "Client phone (optional)",
     listPrice: (nights: number): string =>
-      `List price, ${countOf(nights, "night")}`,
+      `Price · ${countOf(nights, "night")}`,
     hint: (operator: string, hours: number): string =>
-      `The yacht is held for ${hours} hours. ${operator} reviews the price and confirms or declines, and you get an email.`,
-    taken: (yacht: string): string => `${yacht} is taken on these dates`,
+      `The yacht is held for ${hours} hours at its list price. ${operator} reviews the price and confirms or declines, and you get an email.`,
     send: "Send request",
     sent: "Request sent",
     noYachts: "No yachts to request",
@@ -38,10 +37,13 @@ export const agentHomeText = {
     owed: "owed to you",
     owing: "you owe",
     bookings: "Bookings",
-    bookingsWith: (operator: string): string => `Bookings with ${operator}`,
+    options: "Open options",
+    showOptions: "Options only",
+    showAll: "Show all",
+    noOptions: "No open options",
     search: "Search by client or reference",
     commissionIfConfirmed: (amount: string): string =>
-      `${amount} commission if confirmed`,
+      `Earns ${amount} if confirmed`,
     emptyTitle: "No bookings yet",
     emptyMessage: "Find a free week and request it for your client.",
     findWeek: "Find a free week",
@@ -52,8 +54,8 @@ export const agentHomeText = {
     rateOn: (pct: number, total: string): string =>
       `${pct}% · the client pays ${total}`,
     held: "The yacht is held for your client",
-    heldUntil: (operator: string, until: string): string =>
-      `${operator} can confirm this option until ${until}. After that the dates are free again.`,
+    heldUntil: (operator: string, until: string, zone: string): string =>
+      `${operator} can confirm this option until ${until} (${zone}). After that the dates are free again.`,
     cancelled: "This booking is cancelled",
     cancelledHint: "It holds no dates and earns no commission.",
     charter: "Charter",
@@ -77,6 +79,7 @@ export const agentHomeText = {
       cancelLabel: "Keep it",
       danger: true,
     },
+    requestAgain: "Request again",
     withdrawn: "Option withdrawn",
   },
 };

@@ -1,6 +1,7 @@
 import { EMAIL_NOT_SENT } from "@yacht-charter/protocol";
 import {
   countOf,
+  INVITATION_DAYS,
   type AgentLink,
   type AgentOrder,
   type CommissionBase,
@@ -25,13 +26,14 @@ export const agentsText = {
     emptyAction: "Invite an agent",
     requests: (count: number): string => `Requests to review (${count})`,
     moreRequests: "Show more requests",
+    fewerRequests: "Show fewer",
     requestedBy: (agent: string | null): string => `From ${agent}`,
     throughAgents: "Through agents",
     direct: "Direct sales",
     agentsShare: "Agents' share of the booked value",
     sales: (count: number, sharePct: number | null): string =>
       countOf(count, "booking") + (sharePct ? ` · ${sharePct}%` : ""),
-    owedInAll: "Commission owed, all time",
+    owedInAll: "Still owed in all",
     ranking: "Ranking",
     owed: (amount: string): string => `${amount} owed`,
     owes: (amount: string): string => `Agent owes ${amount}`,
@@ -46,8 +48,6 @@ export const agentsText = {
     } satisfies Record<AgentOrder, string>,
   },
   terms: {
-    email: "Email",
-    emailHint: "They sign in with this address. The invitation lasts 14 days.",
     name: "Name",
     nameHint: "Optional: the agency or person, as on bookings and statements.",
     rate: "Default commission",
@@ -66,39 +66,33 @@ export const agentsText = {
   },
   invitation: {
     title: "Invite an agent",
-    send: "Send invitation",
-    sent: {
-      email: "Invitation sent",
-      terminal:
-        "Invitation saved. This server sends no mail, so the link is in its terminal.",
-    },
     unsent: EMAIL_NOT_SENT,
     unsentHint: (email: string): string =>
       `The invitation is saved. It works as soon as ${email} signs in.`,
     waiting: "Not accepted yet",
     waitingHint: (email: string, invited: string): string =>
-      `${email} was invited on ${invited}. An invitation lasts 14 days.`,
+      `${email} was invited on ${invited}. An invitation lasts ${INVITATION_DAYS} days.`,
     expired: "The invitation has expired",
     expiredHint: (email: string): string =>
-      `${email} did not sign in within 14 days.`,
-    revoked: "Access is revoked",
+      `${email} did not sign in within ${INVITATION_DAYS} days.`,
+    revoked: "This agent has no access",
     revokedHint: "Their bookings and commission remain.",
-    sendAgain: "Send again",
     inviteAgain: "Invite again",
-    revoke: "Revoke access",
-    revokeTitle: (name: string): string => `Revoke ${name}?`,
-    askRevoke: {
+  },
+  revocation: {
+    label: "Revoke access",
+    ask: (name: string) => ({
+      title: `Revoke ${name}?`,
       message:
         "They lose access at once. Their bookings, open options and commission remain, and you can invite them again.",
       confirmLabel: "Revoke",
       danger: true,
-    },
-    accessRevoked: "Access revoked",
+    }),
+    done: "Access revoked",
   },
   period: {
     allTime: "All time",
     twelveMonths: "12 months",
-    thisYear: "This year",
     lastYear: "Last year",
     thisMonth: "This month",
     lastMonth: "Last month",
@@ -115,8 +109,9 @@ export const agentsText = {
     amount: "Amount",
     date: "Date",
     reference: "Reference",
-    owed: (name: string, amount: string): string => `${name} is owed ${amount}`,
-    nothingOwed: (name: string): string => `${name} is owed nothing`,
+    owed: (name: string, amount: string): string =>
+      `${amount} is owed to ${name}`,
+    nothingOwed: (name: string): string => `Nothing is owed to ${name}`,
     beyondOwed: (amount: string): string =>
       `This is more than is owed. The agent will owe you ${amount}.`,
     recorded: "Payout recorded",

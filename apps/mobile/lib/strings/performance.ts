@@ -16,6 +16,9 @@ export const performanceText = {
   payouts: "Payouts",
   seeAll: "See all",
   seeAllBookings: (count: number): string => `See all ${bookings(count)}`,
+  confirmedOn: (date: string): string => `Confirmed ${date}`,
+  expires: (moment: string): string => `Expires ${moment}`,
+  neverConfirmed: "Never confirmed",
   commissionOf: (amount: string): string => `${amount} commission`,
   noBookings: "No bookings count here",
   noBookingsInPeriod: "No booking was confirmed in this period.",
@@ -52,7 +55,8 @@ export const figureText = {
     label: "Commission",
     counted:
       "Each confirmed booking's own rate on its own base, rounded to the cent and then added up. A cancelled booking earns none.",
-    working: (value: string): string => `On ${value} of booked value`,
+    working: (value: string, pct: number, base: string): string =>
+      `On ${value} of booked value. New bookings earn ${pct}% of the ${base.toLowerCase()}.`,
   },
   paidOut: {
     label: "Paid out",
@@ -61,7 +65,8 @@ export const figureText = {
   },
   commissionOwed: {
     label: "Still owed",
-    negativeLabel: "Agent owes",
+    agentOwes: "Agent owes",
+    youOwe: "You owe",
     allTime: (label: string): string => `${label} in all`,
     counted:
       "All commission less all payouts, whatever period is chosen. If a booking is cancelled after its commission was paid, the agent can owe money back.",

@@ -91,22 +91,11 @@ export const numberingText = {
 
 export const membersText = {
   invite: "Invite member",
-  email: "Email",
-  emailHint: `They sign in with this address within ${INVITATION_DAYS} days.`,
   role: "Role",
   roleHints: {
     staff: "Books, invoices, and manages yachts and agents.",
     owner: "Also manages members and bank details, and can delete the company.",
   } satisfies Record<MemberRole, string>,
-  send: "Send invitation",
-  resend: "Send invitation again",
-  delivered: {
-    email: (email: string): string => `Invitation sent to ${email}`,
-    terminal: (email: string): string =>
-      `${email} is invited. The server sends no mail, so tell them to sign in.`,
-    failed: (email: string): string =>
-      `Email not sent, try again. ${email} is invited and can already sign in.`,
-  },
   you: "you",
   invitedOn: (date: string): string => `invited ${date}`,
   statuses: {
@@ -119,11 +108,16 @@ export const membersText = {
     `Make ${email} ${role === "owner" ? "an owner" : "staff"}?`,
   roleChanged: "Role changed",
   lastOwner: "Make another member an owner first.",
-  remove: "Remove",
-  withdraw: "Withdraw invitation",
-  askRemove: (email: string): string => `Remove ${email}?`,
-  removeHint: "They lose access at once. What they entered stays.",
-  removed: (email: string): string => `${email} was removed`,
+  removal: {
+    label: "Remove",
+    ask: (email: string) => ({
+      title: `Remove ${email}?`,
+      message: "They lose access at once. What they entered stays.",
+      confirmLabel: "Remove",
+      danger: true,
+    }),
+    done: "Member removed",
+  },
   about:
     "Agents are invited from the Agents tab, and see only availability and their own bookings.",
 };
@@ -143,6 +137,7 @@ export const deleteCompanyText = {
 
 export const deleteAccountText = {
   title: "Delete my account",
+  warning: "This cannot be undone",
   consequences:
     "You are signed out on every device and lose access to all your companies. Their bookings and invoices stay with them, and their history still shows your address.",
   companies: "Your companies",
