@@ -10,6 +10,7 @@ import {
   proposeBalance,
   scale,
   totalsByRate,
+  withBlanksFilled,
 } from "../src/index.ts";
 
 let ids = 0;
@@ -40,6 +41,14 @@ const yacht = newYacht(
   occasion,
 );
 
+const terms = {
+  status: "confirmed",
+  startDate: "2027-06-05",
+  endDate: "2027-06-12",
+  clientName: "Novak",
+  guests: 2,
+};
+
 const extra = fc.record({
   label: fc.constant("Extra"),
   amount: fc
@@ -64,15 +73,11 @@ test("however it is invoiced and credited, a fully invoiced booking adds up to i
       fc.array(extra, { maxLength: 6 }),
       fc.array(step, { maxLength: 8 }),
       (extras, steps) => {
-        const terms = {
-          status: "confirmed",
-          startDate: "2027-06-05",
-          endDate: "2027-06-12",
-          clientName: "Novak",
-          guests: 2,
-          extras,
-        };
-        let ledger = book(terms, { yacht, agent: null }, occasion);
+        let ledger = book(
+          { ...terms, extras },
+          { yacht, agent: null },
+          occasion,
+        );
         for (const { action, percent, pick } of [
           ...steps,
           { action: "invoice", percent: 100, pick: 0 },
@@ -106,4 +111,21 @@ test("however it is invoiced and credited, a fully invoiced booking adds up to i
     ),
     { seed: 2027, numRuns: 1000 },
   );
+});
+
+test("a blank BIC is filled in only beside the IBAN that it belongs to", () => {
+  const bankingAt = (iban, bic) => ({
+    ...occasion,
+    company: { ...occasion.company, iban, bic },
+  });
+  const ledger = book(terms, { yacht, agent: null }, bankingAt("HR-OLD", ""));
+  const sellerAfter = (iban) =>
+    withBlanksFilled(ledger, bankingAt(iban, "ZABAHR2X")).invoices[0].snapshot
+      .seller;
+
+  expect(sellerAfter("HR-OLD")).toMatchObject({
+    iban: "HR-OLD",
+    bic: "ZABAHR2X",
+  });
+  expect(sellerAfter("HR-NEW")).toMatchObject({ iban: "HR-OLD", bic: "" });
 });

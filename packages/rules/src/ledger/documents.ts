@@ -171,6 +171,11 @@ export const fillableDetails = {
   buyer: { address: "address", taxId: "tax id" },
 } as const;
 
+const BANK_DETAILS: readonly (keyof InvoiceSnapshot["seller"])[] = [
+  "iban",
+  "bic",
+];
+
 /** The one change an issued invoice takes: a detail that was blank at issue is filled in. */
 export function withBlanksFilled(ledger: Ledger, occasion: Occasion): Ledger {
   const current = snapshotOf(ledger, occasion);
@@ -178,7 +183,16 @@ export function withBlanksFilled(ledger: Ledger, occasion: Occasion): Ledger {
     .filter(({ status, kind }) => status !== "void" && kind !== "imported")
     .reduce((next, invoice) => {
       const { seller, buyer } = invoice.snapshot;
-      const ofSeller = blanksIn(seller, current.seller, fillableDetails.seller);
+      // An IBAN and a BIC are one account: half of a new one must not join half of the old.
+      const sameBank = BANK_DETAILS.every(
+        (field) =>
+          seller[field] === "" || seller[field] === current.seller[field],
+      );
+      const ofSeller = blanksIn(
+        seller,
+        current.seller,
+        fillableDetails.seller,
+      ).filter((field) => sameBank || !BANK_DETAILS.includes(field));
       // Another buyer's address does not belong on this invoice.
       const ofBuyer =
         buyer.name === current.buyer.name
