@@ -106,8 +106,17 @@ test("a running server's backup is private, and moves whole to the other databas
   const second = join(scratch, "second.backup");
   await backUp(embedded, second);
   const target = await emptyTarget();
-  // Starting a server once before the restore does no harm.
-  await (await startServer(target)).close();
+  // Having started a server before the restore does no harm, once it has stopped.
+  const early = await startServer(target);
+  const listening = () =>
+    early.app
+      .get(Database)
+      .row(
+        "SELECT FROM pg_stat_activity WHERE datname = current_database() AND query LIKE 'LISTEN %'",
+      );
+  if (onPostgres) await vi.waitUntil(listening, 30_000);
+  await expect(restore(target, second)).rejects.toThrow(/Stop it first/);
+  await early.close();
   await restore(target, second);
   expect(await inspect(target, contentsOf)).toEqual(original);
 
@@ -161,7 +170,7 @@ test("a damaged file is refused, and changes nothing", async () => {
   expect(await inspect(target, contentsOf)).toEqual({ constraints: [] });
 });
 
-test("a backup from before the latest migration is restored, then migrated", async () => {
+test("a backup that lacks a migration is restored, then migrated", async () => {
   const [header, ...rest] = entriesOf(file);
   const migrations = header.migrations.filter(
     (name) => name !== "V0009__pruning.sql",

@@ -18,6 +18,18 @@ import {
 /** What a server writes before anyone has signed in. */
 const DISPOSABLE = ["quotas", "secrets", "sign_in_codes"];
 
+/** A running server would go on signing tokens with the secret that the backup replaces. Each has a connection that listens. */
+async function refuseIfServed(sql: Sql): Promise<void> {
+  const server = await sql.row(`
+    SELECT FROM pg_stat_activity
+    WHERE datname = current_database() AND application_name = current_setting('application_name')
+      AND query LIKE 'LISTEN %'`);
+  if (server)
+    throw new StartupError(
+      "A server is running on this database, so nothing was restored. Stop it first.",
+    );
+}
+
 async function refuseIfInUse(sql: Sql): Promise<void> {
   for (const { name } of await listTables(sql)) {
     if (DISPOSABLE.includes(name)) continue;
@@ -79,6 +91,7 @@ export async function restoreBackup(
     await sql.rows(BULK_SETTINGS);
     const applied = await lockMigrations(sql);
     await refuseIfInUse(sql);
+    await refuseIfServed(sql);
     if (applied.some((name) => !migrations.includes(name)))
       throw new StartupError(
         "This backup is from an older release, so it needs a new DATA_DIR or a database that no server has started on.",
