@@ -111,7 +111,11 @@ export function MonthGrid({
   );
 }
 
-export function WeekdayNames(): ReactElement {
+export function WeekdayNames({
+  firstDay = MONDAY,
+}: {
+  firstDay?: number;
+}): ReactElement {
   const styles = useStyles();
   return (
     <View aria-hidden style={styles.week}>
@@ -123,7 +127,7 @@ export function WeekdayNames(): ReactElement {
           maxFontSizeMultiplier={1.3}
           style={styles.share}
         >
-          {shortWeekdayName((MONDAY + day) % 7)}
+          {shortWeekdayName((firstDay + day) % 7)}
         </Text>
       ))}
     </View>

@@ -1,5 +1,5 @@
 import { routes, type RouteReply, type Tokens } from "@yacht-charter/protocol";
-import { router, useLocalSearchParams } from "expo-router";
+import { useLocalSearchParams } from "expo-router";
 import { useRef, useState, type ReactElement } from "react";
 import {
   Button,
@@ -12,7 +12,7 @@ import {
 } from "@/components/ui";
 import { callApi, messageOf } from "@/lib/api";
 import { useSubmit, useZodForm } from "@/lib/forms";
-import { homePath, signIn } from "@/lib/session";
+import { enterApp, signIn } from "@/lib/session";
 import { signInText as text } from "@/lib/strings/sign-in";
 import { Masthead } from "./masthead";
 
@@ -71,7 +71,7 @@ function CodeStep({
   const { submit, busy, error } = useSubmit(form, async (body) => {
     tokens.current ??= await callApi("verifyCode", { body });
     await signIn(tokens.current);
-    router.replace(homePath());
+    enterApp();
   });
 
   function resend(): void {
