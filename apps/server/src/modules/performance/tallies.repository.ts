@@ -64,21 +64,27 @@ const agentTally = (
     FROM payouts WHERE ${OF_AGENT}
   ) paid`;
 
-const OF_LINK = "company_id = $1 AND agent_link_id = link.id";
-const SOLD_IN_PERIOD = `${confirmed.holds} AND confirmed_on BETWEEN $2 AND $3`;
+const SOLD_IN_PERIOD = `company_id = $1 AND ${confirmed.holds} AND confirmed_on BETWEEN $2 AND $3`;
 
+// Naming the links lets the index, which leads with the agent, go straight to the period.
 const sellerTallies = (period: ReportPeriod): string => `
-  SELECT link.id AS "agentLinkId", sold.*,
-    (SELECT ${total("commission")} FROM ${EACH_YEAR} WHERE ${OF_LINK} AND ${confirmed.holds}) AS "allTimeCommission",
-    (SELECT ${total("amount")} FROM payouts WHERE ${OF_LINK}) AS "allTimePaidOut"
-  FROM agent_links link, LATERAL (
-    SELECT ${total("bookings")} AS "bookingsCount", ${total("total")} AS "bookedValue"
-    FROM ${sourceFor(period)} WHERE ${OF_LINK} AND ${SOLD_IN_PERIOD}
-  ) sold
-  WHERE link.company_id = $1
-  UNION ALL
-  SELECT NULL, count(*), ${total("total")}, 0, 0
-  FROM bookings WHERE company_id = $1 AND agent_link_id IS NULL AND ${SOLD_IN_PERIOD}`;
+  SELECT agent_link_id AS "agentLinkId",
+    ${total("bookings")} AS "bookingsCount", ${total("value")} AS "bookedValue",
+    ${total("commission")} AS "allTimeCommission", ${total("paid")} AS "allTimePaidOut"
+  FROM (
+    SELECT agent_link_id, sum(bookings) AS bookings, sum(total) AS value, 0 AS commission, 0 AS paid
+    FROM ${sourceFor(period)}
+    WHERE ${SOLD_IN_PERIOD} AND agent_link_id = ANY(ARRAY(SELECT id FROM agent_links WHERE company_id = $1))
+    GROUP BY 1
+    UNION ALL
+    SELECT NULL, count(*), sum(total), 0, 0 FROM bookings WHERE ${SOLD_IN_PERIOD} AND agent_link_id IS NULL
+    UNION ALL
+    SELECT agent_link_id, 0, 0, sum(commission), 0
+    FROM ${EACH_YEAR} WHERE company_id = $1 AND ${confirmed.holds} GROUP BY 1
+    UNION ALL
+    SELECT id, 0, 0, 0, (SELECT sum(amount) FROM payouts WHERE company_id = $1 AND agent_link_id = link.id)
+    FROM agent_links link WHERE company_id = $1
+  ) sums GROUP BY 1`;
 
 /** The sums behind the figures. They add up what the rules stored on each booking. */
 @Injectable()
