@@ -1,6 +1,6 @@
 import { formatMoney } from "@yacht-charter/rules";
-import { router, useFocusEffect } from "expo-router";
-import { useCallback, type ReactElement } from "react";
+import { router } from "expo-router";
+import type { ReactElement } from "react";
 import { Icon, Inline, Row, Text } from "@/components/ui";
 import { AmountRow } from "@/features/agents/amount-row";
 import { useApiQuery } from "@/lib/api";
@@ -17,15 +17,11 @@ export function OperatorCommissionRow({
 }: {
   operator: Operator;
 }): ReactElement {
-  const { data, isFetching, refetch } = useApiQuery("getAgentPerformance", {
+  const { data, isFetching } = useApiQuery("getAgentPerformance", {
     companyId: id,
     params: { id: agentLinkId },
     query: {},
   });
-  // Only the current operator is heard live, so the others are asked again on each visit.
-  useFocusEffect(
-    useCallback(() => void refetch({ cancelRefetch: false }), [refetch]),
-  );
 
   function open(): void {
     switchCompany(id);

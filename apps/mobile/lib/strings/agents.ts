@@ -6,6 +6,7 @@ import {
   type AgentOrder,
   type CommissionBase,
 } from "@yacht-charter/rules";
+import type { Question } from "../overlays";
 import type { StatusLook } from "./labels";
 
 export const agentStatusLooks: Record<AgentLink["status"], StatusLook> = {
@@ -81,7 +82,7 @@ export const agentsText = {
   },
   revocation: {
     label: "Revoke access",
-    ask: (name: string) => ({
+    ask: (name: string): Question => ({
       title: `Revoke ${name}?`,
       message:
         "They lose access at once. Their bookings, open options and commission remain, and you can invite them again.",

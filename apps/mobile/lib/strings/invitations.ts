@@ -1,5 +1,6 @@
 import { EMAIL_NOT_SENT } from "@yacht-charter/protocol";
 import { INVITATION_DAYS, type Delivery } from "@yacht-charter/rules";
+import type { Question } from "../overlays";
 
 /** For agents and members alike. */
 export const invitingText = {
@@ -9,7 +10,7 @@ export const invitingText = {
   sendAgain: "Send invitation again",
   withdrawal: {
     label: "Withdraw invitation",
-    ask: (invited: string) => ({
+    ask: (invited: string): Question => ({
       title: `Withdraw the invitation to ${invited}?`,
       confirmLabel: "Withdraw",
       danger: true,

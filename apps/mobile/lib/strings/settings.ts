@@ -3,6 +3,7 @@ import {
   type Member,
   type MemberRole,
 } from "@yacht-charter/rules";
+import type { Question } from "../overlays";
 import type { StatusLook } from "./labels";
 
 export const settingsText = {
@@ -110,7 +111,7 @@ export const membersText = {
   lastOwner: "Make another member an owner first.",
   removal: {
     label: "Remove",
-    ask: (email: string) => ({
+    ask: (email: string): Question => ({
       title: `Remove ${email}?`,
       message: "They lose access at once. What they entered stays.",
       confirmLabel: "Remove",

@@ -4,7 +4,7 @@ import { found, invalidField } from "../refusal.ts";
 import { maySee, type Viewer } from "../visibility.ts";
 
 export const DEFAULT_OPEN_OPTIONS = 10;
-export const MAX_AGENTS = 5000;
+const MAX_AGENTS = 5000;
 
 export type AgentLinkTerms = Pick<
   AgentLink,

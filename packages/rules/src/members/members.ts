@@ -4,7 +4,7 @@ import type { Occasion } from "../ledger/ledger.ts";
 import type { Company } from "../records/company.ts";
 import { found, invalidField, Refusal } from "../refusal.ts";
 
-export const MAX_MEMBERS = 500;
+const MAX_MEMBERS = 500;
 
 export const memberRoles = ["staff", "owner"] as const;
 export type MemberRole = (typeof memberRoles)[number];
