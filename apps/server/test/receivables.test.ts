@@ -121,7 +121,9 @@ test("search takes a number, a client or a reference, ignoring case and accents"
   expect(await found("0002")).toEqual([8, 7, 6, 5, 2]);
   expect(await found("%", "due_soon")).toEqual([5, 6]);
   expect(await found("holding")).toEqual(["draft"]);
-  for (const q of ["lost", "_", "' OR 1=1 --"])
+  for (const q of ["Đu", "ča"]) expect(await found(q)).toEqual([1]);
+  expect(await found("oss")).toEqual([4, 3]);
+  for (const q of ["lost", "os", "_", "' OR 1=1 --"])
     expect(await found(q)).toEqual([]);
   expect(await sums("0002")).toMatchObject({
     overdue: { count: 1, sum: 4500 },

@@ -28,6 +28,7 @@ export * from "./records/company.ts";
 export * from "./records/invoice.ts";
 export * from "./records/yacht.ts";
 export * from "./refusal.ts";
+export * from "./search.ts";
 export * from "./tax.ts";
 export * from "./typed-amount.ts";
 export * from "./visibility.ts";

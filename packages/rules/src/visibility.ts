@@ -1,5 +1,5 @@
 import type { PlainDate } from "./dates.ts";
-import { compareNames, foldText } from "./format.ts";
+import { compareNames } from "./format.ts";
 import type { Booking } from "./records/booking.ts";
 import type { Role } from "./records/company.ts";
 import type { Yacht } from "./records/yacht.ts";
@@ -30,12 +30,4 @@ export function fleetSeenBy(role: Role, yachts: readonly Yacht[]): Yacht[] {
   return yachts
     .filter((yacht) => !yacht.deleted && (yacht.active || role !== "agent"))
     .sort((a, b) => compareNames(a.name, b.name));
-}
-
-/** What a search for a booking looks in. An agent searches it too, so it holds only what they may see. */
-export function bookingSearchText({
-  clientName,
-  reference,
-}: Pick<Booking, "clientName" | "reference">): string {
-  return foldText(`${clientName} ${reference}`);
 }

@@ -1,6 +1,7 @@
 import * as z from "zod";
 import { foldText } from "../format.ts";
 import { bookingTermsSchema } from "../records/booking.ts";
+import { matchesSearch } from "../search.ts";
 
 /** What a new booking can take over from an earlier one of the same client. */
 export const clientDetailsSchema = bookingTermsSchema.pick({
@@ -44,7 +45,9 @@ export function returningClients(
         client.clientEmail.toLowerCase() ||
         client.clientPhone.replace(/\D/g, ""),
     }))
-    .filter(({ name }) => name && words.every((word) => name.includes(word)));
+    .filter(
+      ({ name }) => name && words.every((word) => matchesSearch(name, word)),
+    );
   const reachable = new Set(
     matches.filter(({ contact }) => contact).map(({ name }) => name),
   );

@@ -16,7 +16,7 @@ import {
   confirmOption,
   editBooking,
   fleetSeenBy,
-  foldText,
+  matchesSearch,
   requestOption,
   withdrawOption,
   type Booking,
@@ -50,7 +50,7 @@ function search(
   return ledgersOf(call)
     .filter(
       ({ booking }) =>
-        bookingSearchText(booking).includes(foldText(q)) &&
+        matchesSearch(bookingSearchText(booking), q) &&
         (!status || booking.status === status) &&
         (order !== "expiry" || booking.status === "option") &&
         (!agentLinkId || booking.agentLinkId === agentLinkId),

@@ -13,7 +13,9 @@ import {
 import {
   addDays,
   bookingSearchText,
+  findsWordStartsOnly,
   foldText,
+  matchesSearch,
   invoiceIn,
   invoiceOn,
   isIssued,
@@ -58,10 +60,11 @@ function invoicesOf(
         .filter(
           ({ kind, status }) => kind !== "quotation" || status === "draft",
         )
-        .filter(({ number }) =>
-          [foldText(number ?? ""), bookingSearchText(booking)].some((text) =>
-            text.includes(foldText(q)),
-          ),
+        .filter(
+          ({ number }) =>
+            matchesSearch(bookingSearchText(booking), q) ||
+            (!findsWordStartsOnly(q) &&
+              matchesSearch(foldText(number ?? ""), q)),
         )
         .map(({ snapshot, ...invoice }) => ({
           ...invoiceOn(today, invoice),
@@ -89,7 +92,7 @@ function uninvoicedOf(call: CompanyCall, q = ""): UninvoicedBooking[] {
         booking.status === "confirmed" &&
         booking.uninvoicedAmount > 0 &&
         booking.startDate <= horizon &&
-        bookingSearchText(booking).includes(foldText(q)),
+        matchesSearch(bookingSearchText(booking), q),
     )
     .sort((a, b) => a.startDate.localeCompare(b.startDate))
     .map((booking) => uninvoicedBookingSchema.parse(booking));

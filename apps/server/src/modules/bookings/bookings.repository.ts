@@ -7,7 +7,6 @@ import {
   type RouteQuery,
 } from "@yacht-charter/protocol";
 import {
-  foldText,
   paymentStatusOn,
   type Booking,
   type Instant,
@@ -17,9 +16,10 @@ import * as z from "zod";
 import type { Caller } from "../../common/access/caller.ts";
 import { Conditions } from "../../common/database/conditions.ts";
 import { pageFrom, readCursor } from "../../common/database/paging.ts";
-import { containing, type Sql } from "../../common/database/sql.ts";
+import type { Sql } from "../../common/database/sql.ts";
 import { bookingsTable } from "../../common/database/tables.ts";
 import { AGENT_NAME } from "../ledgers/ledgers.repository.ts";
+import { bookingMatches } from "./booking-search.ts";
 
 export type SummaryRow = BookingSummary & Pick<Booking, "nextDueDate">;
 
@@ -67,8 +67,7 @@ export class BookingsRepository {
       .add("b.status = ?", query.status)
       .add(order.after, ...(readCursor(query.cursor, order.cursor) ?? [null]));
     if (query.order === "expiry") where.add("b.status = 'option'");
-    if (query.q)
-      where.add("b.search_text LIKE ?", containing(foldText(query.q)));
+    if (query.q) where.add(bookingMatches(query.q, where));
 
     const rows = await sql.rows<SummaryRow>(
       `SELECT ${SUMMARY_COLUMNS} FROM bookings b WHERE ${where}

@@ -4,8 +4,9 @@ import {
   type ReturningClient,
 } from "@yacht-charter/rules";
 import { Conditions } from "../../common/database/conditions.ts";
-import { containing, type Sql } from "../../common/database/sql.ts";
+import type { Sql } from "../../common/database/sql.ts";
 import { bookingsTable } from "../../common/database/tables.ts";
+import { bookingMatches } from "../bookings/booking-search.ts";
 
 /** Enough for five different clients, however often each came back. */
 const BOOKINGS_READ = 200;
@@ -27,7 +28,7 @@ export class ClientsRepository {
   ): Promise<ReturningClient[]> {
     const where = new Conditions().add("b.company_id = ?", companyId);
     for (const word of words.slice(0, WORDS_IN_SQL))
-      where.add("b.search_text LIKE ?", containing(word));
+      where.add(bookingMatches(word, where));
     return sql.rows(
       `SELECT ${COLUMNS} FROM bookings b WHERE ${where}
        ORDER BY b.start_date DESC, b.id DESC LIMIT ${BOOKINGS_READ}`,

@@ -14,7 +14,7 @@ import { pageFrom, readCursor } from "../../common/database/paging.ts";
 import type { Sql } from "../../common/database/sql.ts";
 import { invoicesTable } from "../../common/database/tables.ts";
 import { DUE, filterOn, LISTED, NEVER_DUE } from "./invoice-filters.ts";
-import { INVOICES, searchCondition } from "./invoice-search.ts";
+import { INVOICES_WITH_BOOKINGS, searchCondition } from "./invoice-search.ts";
 
 type Row = Omit<ListedInvoice, "overdue">;
 
@@ -63,7 +63,7 @@ export class InvoiceListRepository {
 
     const rows = await sql.rows<Row>(
       `SELECT ${COLUMNS}, b.client_name AS "clientName", b.reference AS "bookingReference"
-       FROM ${INVOICES} WHERE ${where}
+       FROM ${INVOICES_WITH_BOOKINGS} WHERE ${where}
        ORDER BY ${order.sort} LIMIT ${where.parameter(limit + 1)}`,
       where.values,
     );

@@ -1,24 +1,39 @@
-import { foldText, type Company } from "@yacht-charter/rules";
-import type { Conditions } from "../../common/database/conditions.ts";
+import {
+  findsWordStartsOnly,
+  foldText,
+  type Company,
+} from "@yacht-charter/rules";
+import { Conditions } from "../../common/database/conditions.ts";
 import { containing, type Sql } from "../../common/database/sql.ts";
+import { bookingMatches } from "../bookings/booking-search.ts";
 
-/** The planner leaves out a LEFT JOIN that a statement makes no use of. */
-export const INVOICES =
-  "invoices i LEFT JOIN bookings b ON b.company_id = i.company_id AND b.id = i.booking_id";
+export const INVOICES_WITH_BOOKINGS =
+  "invoices i JOIN bookings b ON b.company_id = i.company_id AND b.id = i.booking_id";
 
 const MANY = 500;
 
-const FIRST_MATCHES = `
-  (SELECT id FROM invoices WHERE company_id = $1 AND number ILIKE $2 LIMIT ${MANY})
-  UNION ALL
-  (SELECT id FROM invoices WHERE company_id = $1 AND booking_id = ANY (ARRAY(
-    SELECT id FROM bookings WHERE company_id = $1 AND search_text LIKE $3 LIMIT ${MANY}
-  )))`;
+/** A query for these columns of each invoice that matches. Both halves read an index, so its cost follows the matches. */
+export function matchingInvoices(
+  columns: string,
+  company: Company,
+  q: string,
+  where: Conditions,
+): string {
+  const owned = `company_id = ${where.parameter(company.id)}`;
+  const ofBookings = `SELECT id FROM bookings b WHERE ${owned} AND ${bookingMatches(q, where)}`;
+  return `
+    SELECT found.* FROM (${ofBookings}) b, LATERAL (
+      SELECT ${columns} FROM invoices i WHERE ${owned} AND booking_id = b.id OFFSET 0
+    ) found
+    UNION ALL
+    SELECT ${columns} FROM invoices i
+    WHERE ${owned} AND ${numberMatches(company, q, where)} AND booking_id NOT IN (${ofBookings})`;
+}
 
 /**
- * A search as a condition on `INVOICES`. It spans two tables, where the planner's
- * guess at the number of matches can cost seconds, so they are counted first: a
- * few are named by id, and many are met soon enough by reading the list in order.
+ * A search as a condition on `INVOICES_WITH_BOOKINGS`, for one page. It spans two tables, where the
+ * planner's guess at the number of matches can cost seconds, so they are counted first:
+ * a few are named by id, and many are met soon enough by reading the list in order.
  */
 export async function searchCondition(
   sql: Sql,
@@ -26,22 +41,26 @@ export async function searchCondition(
   q: string,
   where: Conditions,
 ): Promise<string> {
-  const number = containing(withOwnPrefix(company, q));
-  const text = containing(foldText(q));
-  const matches = await sql.rows<{ id: string }>(FIRST_MATCHES, [
-    company.id,
-    number,
-    text,
-  ]);
-  if (matches.length < MANY)
-    return `i.id = ANY (${where.parameter(matches.map(({ id }) => id))})`;
-  return `(i.number ILIKE ${where.parameter(number)} OR b.search_text LIKE ${where.parameter(text)})`;
+  const count = new Conditions();
+  const matches = await sql.rows<{ id: string }>(
+    `${matchingInvoices("id", company, q, count)} LIMIT ${MANY}`,
+    count.values,
+  );
+  return matches.length < MANY
+    ? `i.id = ANY (${where.parameter(matches.map(({ id }) => id))})`
+    : `(${numberMatches(company, q, where)} OR ${bookingMatches(q, where)})`;
 }
 
 /** Numbers are stored as printed, so `car-2027` is looked for as `ČAR-2027`. */
-function withOwnPrefix({ invoicePrefix }: Company, q: string): string {
+function numberMatches(
+  { invoicePrefix }: Company,
+  q: string,
+  where: Conditions,
+): string {
+  if (findsWordStartsOnly(q)) return "false";
   const [typed, prefix] = [foldText(q), foldText(invoicePrefix)];
-  return typed.startsWith(prefix)
+  const asPrinted = typed.startsWith(prefix)
     ? invoicePrefix + typed.slice(prefix.length)
     : q;
+  return `i.number ILIKE ${where.parameter(containing(asPrinted))}`;
 }

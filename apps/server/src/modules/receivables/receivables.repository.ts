@@ -8,29 +8,31 @@ import {
   type RouteQuery,
   type UninvoicedBooking,
 } from "@yacht-charter/protocol";
-import { addDays, foldText, found } from "@yacht-charter/rules";
+import { addDays, found } from "@yacht-charter/rules";
 import * as z from "zod";
 import type { Caller } from "../../common/access/caller.ts";
 import { Conditions } from "../../common/database/conditions.ts";
 import { pageFrom, readCursor } from "../../common/database/paging.ts";
-import { containing, type Sql } from "../../common/database/sql.ts";
+import type { Sql } from "../../common/database/sql.ts";
 import { bookingsTable } from "../../common/database/tables.ts";
+import { bookingMatches } from "../bookings/booking-search.ts";
 import { filterOn, LISTED } from "./invoice-filters.ts";
-import { INVOICES, searchCondition } from "./invoice-search.ts";
+import { matchingInvoices } from "./invoice-search.ts";
 
 const BOOKING_COLUMNS = bookingsTable.columns(
   "b",
   uninvoicedBookingSchema.omit({ yachtName: true }).keyof().options,
 );
 const BOOKING_CURSOR = z.tuple([field.date, field.id]);
+const SUMMED = "kind, status, due_date, amount, balance, refund_due";
 const SUM_ISSUED = "sum(amount) FILTER (WHERE status NOT IN ('draft', 'void'))";
 
 function toInvoice({ company, today }: Caller, q?: string): Conditions {
-  return new Conditions()
+  const where = new Conditions()
     .add("b.company_id = ?", company.id)
     .add("b.status = 'confirmed' AND b.uninvoiced_amount > 0")
-    .add("b.start_date <= ?", addDays(today, STARTING_SOON_DAYS))
-    .add("b.search_text LIKE ?", q ? containing(foldText(q)) : null);
+    .add("b.start_date <= ?", addDays(today, STARTING_SOON_DAYS));
+  return q ? where.add(bookingMatches(q, where)) : where;
 }
 
 const tally = (sum: string, from: string): string =>
@@ -42,15 +44,14 @@ export class ReceivablesRepository {
   async sums(sql: Sql, caller: Caller, q: string): Promise<Receivables> {
     const { company, today } = caller;
     const where = toInvoice(caller, q);
-    const matching = q ? await searchCondition(sql, company, q, where) : "true";
+    // A search is run once for all sums. Without one, each sum reads its own index.
+    const invoices = q
+      ? `MATERIALIZED (${matchingInvoices(SUMMED, company, q, where)})`
+      : `NOT MATERIALIZED (SELECT ${SUMMED} FROM invoices WHERE company_id = ${where.parameter(company.id)})`;
     const openWhere = (filter: "open" | "overdue" | "due_soon"): string =>
       tally("sum(balance)", `i WHERE ${filterOn(today, filter, where)}`);
-    // A search is run once for all sums. Without one, each sum reads its own index.
     const sums = await sql.row<Receivables>(
-      `WITH i AS ${q ? "" : "NOT"} MATERIALIZED (
-         SELECT i.kind, i.status, i.due_date, i.amount, i.balance, i.refund_due FROM ${INVOICES}
-         WHERE i.company_id = ${where.parameter(company.id)} AND ${matching}
-       )
+      `WITH i AS ${invoices}
        SELECT ${openWhere("open")} AS open,
          ${openWhere("overdue")} AS overdue,
          ${openWhere("due_soon")} AS "dueSoon",
