@@ -50,6 +50,20 @@ test("check 11: offline, cached data is shown and saving is disabled", async ({
     await expect(shown(page, booking.invoices[0].number).first()).toBeVisible();
     await screenshots(page, "offline-booking");
 
+    await button(page, "Back").click();
+    await button(page, "Search").click();
+    await page.getByRole("searchbox").fill("nov");
+    await expect(button(page, /^Novak Aurora/)).toBeVisible();
+    await expectAccessible(page);
+
+    await button(page, "Back").click();
+    await button(page, "Day list").click();
+    await button(page, "Balance due").click();
+    await expect(button(page, /^Aurora · Novak/)).toBeVisible();
+    await expectAccessible(page);
+    await button(page, "Returns").click();
+    await expect(shown(page, "Nothing matches")).toBeVisible();
+
     await page.goto(`/app/?date=${addDays(today, 300)}`);
     await expect(shown(page, /not loaded/i).first()).toBeVisible();
     await screenshots(page, "offline-never-loaded");

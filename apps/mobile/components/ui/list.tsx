@@ -4,11 +4,14 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import type { PagedQuery } from "@/lib/api/queries";
 import { common } from "@/lib/strings/common";
+import { useDebounced } from "@/lib/use-debounced";
 import { Button } from "./button";
 import { Loading } from "./empty-state";
 import { Divider } from "./layout";
 import { QueryFallback } from "./query-state";
 import { themedStyles } from "./styles";
+
+const BRIDGE_MS = 600;
 
 export interface ListProps<Item> {
   items: readonly Item[];
@@ -93,12 +96,15 @@ export function PagedList<Item>({
   ) : (
     <Loading />
   );
+  // The last answer bridges a quick reply. On a slow line it would pass for the new one.
+  const overdue = useDebounced(query.isPrevious, BRIDGE_MS) && query.isPrevious;
+  const items = overdue ? undefined : query.data;
   return (
     <List
       {...props}
-      items={query.data ?? []}
-      empty={query.data ? empty : <QueryFallback query={query} />}
-      footer={query.hasMore ? more : undefined}
+      items={items ?? []}
+      empty={items ? empty : <QueryFallback query={query} />}
+      footer={items && query.hasMore ? more : undefined}
       onEndReached={query.loadMore}
     />
   );

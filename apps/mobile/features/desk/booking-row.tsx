@@ -12,7 +12,7 @@ const URGENT_HOURS = 24;
 
 export interface BookingRowProps {
   booking: BookingSummary;
-  /** A further line, such as the commission. */
+  /** A further line. By default it names the agent, if there is one. */
   detail?: string;
   /** By default it opens the booking. */
   onPress?: () => void;
@@ -21,7 +21,7 @@ export interface BookingRowProps {
 /** A booking in any list. */
 export function BookingRow({
   booking,
-  detail,
+  detail = booking.agentName ? deskText.via(booking.agentName) : undefined,
   onPress = () => router.push(`/bookings/${booking.id}`),
 }: BookingRowProps): ReactElement {
   const format = useFormat();

@@ -9,11 +9,12 @@ import {
   Screen,
   SearchBox,
 } from "@/components/ui";
-import { useApiPages } from "@/lib/api";
+import { useApiPages, useOnline } from "@/lib/api";
 import { deskText } from "@/lib/strings/desk";
 import { bookingStatusLooks } from "@/lib/strings/labels";
 import { useDebounced } from "@/lib/use-debounced";
 import { BookingRow } from "./booking-row";
+import { SavedMatches } from "./saved-matches";
 
 const text = deskText.search;
 
@@ -26,6 +27,7 @@ export function BookingSearchScreen(): ReactElement {
     { query: { q, status } },
     { keepPrevious: true },
   );
+  const online = useOnline();
   return (
     <Screen
       title={text.title}
@@ -52,30 +54,27 @@ export function BookingSearchScreen(): ReactElement {
         </>
       }
     >
-      <PagedList
-        key={`${q} ${status}`}
-        query={bookings}
-        keyOf={({ id }) => id}
-        renderItem={(booking) => (
-          <BookingRow
-            booking={booking}
-            detail={
-              booking.agentName ? deskText.via(booking.agentName) : undefined
-            }
-          />
-        )}
-        empty={
-          q || status ? (
-            <EmptyState
-              icon="search"
-              title={text.noMatch}
-              message={text.noMatchHint}
-            />
-          ) : (
-            <EmptyState title={text.none} message={text.noneHint} />
-          )
-        }
-      />
+      {!online && (q || !bookings.data) ? (
+        <SavedMatches q={q} status={status} />
+      ) : (
+        <PagedList
+          key={`${q} ${status}`}
+          query={bookings}
+          keyOf={({ id }) => id}
+          renderItem={(booking) => <BookingRow booking={booking} />}
+          empty={
+            q || status ? (
+              <EmptyState
+                icon="search"
+                title={text.noMatch}
+                message={text.noMatchHint}
+              />
+            ) : (
+              <EmptyState title={text.none} message={text.noneHint} />
+            )
+          }
+        />
+      )}
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import {
   type Handover,
   type PlainDate,
 } from "@yacht-charter/rules";
+import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import {
   Button,
@@ -19,23 +20,31 @@ import {
 } from "@/components/ui";
 import { useApiQuery, useYachts } from "@/lib/api";
 import { calendarText } from "@/lib/strings/calendar";
+import { common } from "@/lib/strings/common";
 import { deskText } from "@/lib/strings/desk";
 import { useDateParam } from "@/lib/use-date-param";
 import { useToday } from "@/lib/use-today";
 import { HandoverCard } from "./handover-card";
+import { HandoverChips, passes, type HandoverFilter } from "./handover-filter";
 
 const text = deskText.day;
 const DAY_PATTERN = "EEE d MMM yyyy";
 
+/** The day is in the address, so a reload stays on it. */
+const setDate = (date: PlainDate): void => router.setParams({ date });
+
 /** Who leaves and who comes back on one day, by port. */
 export function DayListScreen(): ReactElement {
   const today = useToday();
-  const [date, setDate] = useState(useDateParam("date") ?? today);
+  const date = useDateParam("date") ?? today;
+  const [filter, setFilter] = useState<HandoverFilter>({});
   const [picking, setPicking] = useState(false);
   const handovers = useApiQuery("listHandovers", { query: { date } });
+  const shown = (handovers.data?.items ?? []).filter((handover) =>
+    passes(handover, filter),
+  );
   const count = (kind: Handover["kind"]): number =>
-    handovers.data?.items.filter((handover) => handover.kind === kind).length ??
-    0;
+    shown.filter((handover) => handover.kind === kind).length;
   return (
     <Screen
       title={text.title}
@@ -78,24 +87,45 @@ export function DayListScreen(): ReactElement {
       }
     >
       <QueryState query={handovers}>
-        {({ items }) => (
-          <List
-            key={date}
-            cards
-            items={items}
-            keyOf={({ id }) => id}
-            renderItem={(handover, index) =>
-              handover.port === items[index - 1]?.port ? (
-                <HandoverCard handover={handover} />
-              ) : (
-                <Section title={handover.port}>
+        {({ items }) =>
+          items.length === 0 ? (
+            <QuietDay date={date} />
+          ) : (
+            <List
+              key={date}
+              cards
+              header={
+                <HandoverChips
+                  handovers={items}
+                  filter={filter}
+                  onChange={setFilter}
+                />
+              }
+              items={shown}
+              keyOf={({ id }) => id}
+              renderItem={(handover, index) =>
+                handover.port === shown[index - 1]?.port ? (
                   <HandoverCard handover={handover} />
-                </Section>
-              )
-            }
-            empty={<QuietDay date={date} onGoTo={setDate} />}
-          />
-        )}
+                ) : (
+                  <Section title={handover.port}>
+                    <HandoverCard handover={handover} />
+                  </Section>
+                )
+              }
+              empty={
+                <EmptyState
+                  icon="swap-vertical"
+                  title={common.noMatches}
+                  action={{
+                    label: text.showAll,
+                    variant: "secondary",
+                    onPress: () => setFilter({}),
+                  }}
+                />
+              }
+            />
+          )
+        }
       </QueryState>
       {picking && (
         <DateSheet
@@ -110,13 +140,7 @@ export function DayListScreen(): ReactElement {
 }
 
 /** Most days are quiet, so it points to the fleet's next changeover day. */
-function QuietDay({
-  date,
-  onGoTo,
-}: {
-  date: PlainDate;
-  onGoTo: (date: PlainDate) => void;
-}): ReactElement {
+function QuietDay({ date }: { date: PlainDate }): ReactElement {
   const [next] = (useYachts().data ?? [])
     .map(({ changeoverDay }) => addDays(weekStartOf(date, changeoverDay), 7))
     .sort();
@@ -130,7 +154,7 @@ function QuietDay({
           ? {
               label: text.nextChangeover(formatDate(next, "EEEE d MMM")),
               variant: "secondary",
-              onPress: () => onGoTo(next),
+              onPress: () => setDate(next),
             }
           : undefined
       }

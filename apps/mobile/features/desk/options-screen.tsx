@@ -21,14 +21,7 @@ export function OptionsScreen(): ReactElement {
       <PagedList
         query={options}
         keyOf={({ id }) => id}
-        renderItem={(option) => (
-          <BookingRow
-            booking={option}
-            detail={
-              option.agentName ? deskText.via(option.agentName) : undefined
-            }
-          />
-        )}
+        renderItem={(option) => <BookingRow booking={option} />}
         empty={
           <EmptyState
             icon="hourglass-outline"

@@ -70,6 +70,8 @@ export interface PagedQuery<Item, FirstPage = unknown> {
   firstPage: FirstPage | undefined;
   error: unknown;
   dataUpdatedAt: number;
+  /** `data` answers the request before this one. */
+  isPrevious: boolean;
   hasMore: boolean;
   loadMore: () => void;
   refetch: () => unknown;
@@ -115,6 +117,7 @@ export function useApiPages<
     firstPage: pages.data?.pages[0] as CallResult<Name> | undefined,
     error: pages.error,
     dataUpdatedAt: pages.dataUpdatedAt,
+    isPrevious: pages.isPlaceholderData,
     hasMore: pages.hasNextPage && online,
     loadMore: () =>
       void (pages.hasNextPage && pages.fetchNextPage({ cancelRefetch: false })),

@@ -1,8 +1,4 @@
-import {
-  isBookingDetail,
-  type RouteName,
-  type RouteReply,
-} from "@yacht-charter/protocol";
+import { isBookingDetail, type RouteName } from "@yacht-charter/protocol";
 import {
   formatInstant,
   formatMoney,
@@ -14,7 +10,7 @@ import { ask } from "../overlays";
 import type { Scope } from "../session/hooks";
 import { session } from "../session/state";
 import { repeatedEntryText as text } from "../strings/common";
-import { queryClient } from "./query-client";
+import { cachedBookings } from "./shared-queries";
 import { unansweredWrites, type UnansweredWrite } from "./unanswered-writes";
 
 /** The server cannot tell one of these, entered twice, from two that are alike. A second booking would clash. */
@@ -37,17 +33,11 @@ const isMoneyRoute = (route: RouteName): route is MoneyRoute =>
 
 /** If the first try paid one invoice off, the payment sheet offers the booking's next one. */
 function bookingOf(scope: Scope, invoiceId: string): string | undefined {
-  return queryClient
-    .getQueriesData<RouteReply<"getBooking">>({
-      queryKey: [scope.userId, scope.companyId, "getBooking"],
-    })
-    .map(([, booking]) => booking)
-    .find(
-      (booking) =>
-        booking &&
-        isBookingDetail(booking) &&
-        booking.invoices.some(({ id }) => id === invoiceId),
-    )?.id;
+  return cachedBookings(scope).find(
+    (booking) =>
+      isBookingDetail(booking) &&
+      booking.invoices.some(({ id }) => id === invoiceId),
+  )?.id;
 }
 
 export function moneyEntryOf(

@@ -1,8 +1,9 @@
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
-import type { CompanyView, Page } from "@yacht-charter/protocol";
+import type { CompanyView, Page, RouteReply } from "@yacht-charter/protocol";
 import { monthRange, type PlainMonth, type Yacht } from "@yacht-charter/rules";
-import { useMembership, useScope } from "../session/hooks";
+import { useMembership, useScope, type Scope } from "../session/hooks";
 import { apiQuery, useApiQuery, type ApiRequest } from "./queries";
+import { queryClient } from "./query-client";
 
 const itemsOf = (page: Page<Yacht>): Yacht[] => page.items;
 
@@ -18,6 +19,18 @@ export function useCompany(): UseQueryResult<CompanyView> {
     {},
     { enabled: useMembership().role !== "agent" },
   );
+}
+
+/** The bookings whose details the device has. */
+export function cachedBookings({
+  userId,
+  companyId,
+}: Scope): RouteReply<"getBooking">[] {
+  return queryClient
+    .getQueriesData<RouteReply<"getBooking">>({
+      queryKey: [userId, companyId, "getBooking"],
+    })
+    .flatMap(([, booking]) => booking ?? []);
 }
 
 /** A month of the calendar. Screens and the offline copy must ask alike to share it. */

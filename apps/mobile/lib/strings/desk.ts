@@ -20,6 +20,9 @@ export const deskText = {
     all: "All",
     none: "No bookings yet",
     noneHint: "Tap a free day in the calendar to make the first one.",
+    savedOnly:
+      "Offline, only current bookings and those opened on this device are searched.",
+    noneSaved: "No match on this device",
     noMatch: "No booking matches",
     noMatchHint:
       "Try part of the client's name, or a reference such as B-0142.",
@@ -38,6 +41,10 @@ export const deskText = {
     previous: "Previous day",
     next: "Next day",
     kinds: { departure: "Departs", return: "Returns" },
+    only: { departure: "Departures", return: "Returns" },
+    port: "Port",
+    allPorts: "All ports",
+    showAll: "Show the whole day",
     skippered: "with skipper",
     bareboat: "bareboat",
     extras: "Extras",
