@@ -217,6 +217,7 @@ test("an owner lists an extra, and enters seasons once for next year and another
   await button(page, /^Copy to \d{4}$/).click();
   await button(page, "Copy").click();
   await expect(button(page, /^High/)).toHaveCount(2);
+  await expect(button(page, /^Copy to \d{4}$/)).toHaveCount(1);
   await button(page, "Copy to other yachts").first().click();
   await button(page, "Select all").click();
   await expectAccessible(page);

@@ -1,207 +1,44 @@
-import {
-  formatDate,
-  holdsNight,
-  monthOf,
-  monthRange,
-  occupancyPct,
-  type PlainDate,
-  type Yacht,
-} from "@yacht-charter/rules";
-import { space } from "@yacht-charter/theme";
-import { router } from "expo-router";
-import {
-  useCallback,
-  useEffect,
-  useMemo,
-  useRef,
-  useState,
-  type ReactElement,
-} from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
-import {
-  Button,
-  EmptyState,
-  IconButton,
-  Notice,
-  QueryFallback,
-  Screen,
-} from "@/components/ui";
-import { messageOf, useOnline, useYachts } from "@/lib/api";
+import { holdsNight } from "@yacht-charter/rules";
+import { useRef, type ReactElement } from "react";
+import { QueryFallback, Screen } from "@/components/ui";
+import { OperatorChips } from "@/features/agent-home/operator-chips";
+import { useYachts } from "@/lib/api";
 import { useMembership } from "@/lib/session";
 import { calendarText } from "@/lib/strings/calendar";
-import { common } from "@/lib/strings/common";
 import { useDateParam } from "@/lib/use-date-param";
 import { useToday } from "@/lib/use-today";
-import { CalendarToolbar } from "./calendar-toolbar";
-import { FleetGrid, type FleetGridHandle } from "./fleet-grid";
-import { MonthSheet } from "./month-sheet";
+import { FleetCalendar } from "./fleet-calendar";
 import { NoYachts } from "./no-yachts";
 import { timelineDates } from "./timeline";
-import { useCalendarMonths } from "./use-calendar-months";
-import type { Size } from "./use-drawn-area";
-import { useFleetFilter } from "./use-fleet-filter";
-
-const WIDE_FROM = 768;
 
 export function CalendarScreen(): ReactElement {
   const { id, name, role } = useMembership();
+  const agent = role === "agent";
   const yachts = useYachts();
+  const today = useToday();
+  const asked = useDateParam("date");
+  const linked =
+    asked && holdsNight(timelineDates(today), asked) ? asked : undefined;
+  // Kept here, so that an agent who changes operator stays on the same dates.
+  const focus = useRef(linked ?? today);
+
   if (yachts.data?.length)
-    return <FleetCalendar key={id} yachts={yachts.data} />;
+    return (
+      <FleetCalendar
+        key={id}
+        yachts={yachts.data}
+        focus={focus}
+        linked={linked}
+      />
+    );
   return (
     <Screen
-      title={role === "agent" ? calendarText.agentTitle : calendarText.title}
+      title={agent ? calendarText.agentTitle : calendarText.title}
       subtitle={name}
       back={false}
+      toolbar={agent && <OperatorChips />}
     >
       {yachts.data ? <NoYachts /> : <QueryFallback query={yachts} />}
     </Screen>
   );
 }
-
-function FleetCalendar({ yachts }: { yachts: Yacht[] }): ReactElement {
-  const { name, role } = useMembership();
-  const agent = role === "agent";
-  const today = useToday();
-  const online = useOnline();
-  const window = useWindowDimensions();
-  const wide = window.width >= WIDE_FROM;
-  const { filter, setFilter, shown } = useFleetFilter(yachts);
-  const [size, setSize] = useState<Size>(window);
-  const [picking, setPicking] = useState(false);
-  const grid = useRef<FleetGridHandle>(null);
-
-  const dates = timelineDates(today);
-  const asked = useDateParam("date");
-  const linked = asked && holdsNight(dates, asked) ? asked : undefined;
-  // The date in focus changes with every scroll, so only its month is state.
-  const focus = useRef(linked ?? today);
-  const [month, setMonth] = useState(monthOf(linked ?? today));
-  const onFocusChange = useCallback((date: PlainDate) => {
-    focus.current = date;
-    setMonth(monthOf(date));
-  }, []);
-  useEffect(() => {
-    if (linked) grid.current?.goTo(linked);
-  }, [linked]);
-
-  const load = useCalendarMonths([month])[0]!;
-  const stays = load.data;
-  const occupancy = useMemo(
-    () =>
-      stays &&
-      shown &&
-      calendarText.booked(
-        occupancyPct(shown, ({ id }) => stays[id] ?? [], monthRange(month)),
-      ),
-    [stays, shown, month],
-  );
-  const title = formatDate(month, "MMMM yyyy");
-
-  return (
-    <Screen
-      fullWidth
-      scroll={false}
-      back={false}
-      title={title}
-      subtitle={[
-        calendarText.yachts((shown ?? yachts).length),
-        agent ? name : occupancy,
-      ]
-        .filter(Boolean)
-        .join(" · ")}
-      onTitlePress={() => setPicking(true)}
-      updatedAt={load.dataUpdatedAt}
-      actions={
-        <>
-          <Button
-            compact
-            variant="secondary"
-            label={calendarText.today}
-            onPress={() => grid.current?.goTo(today)}
-          />
-          {!agent && (
-            <IconButton
-              variant="primary"
-              icon="add"
-              label={calendarText.newBooking}
-              onPress={() => router.push("/bookings/new")}
-            />
-          )}
-        </>
-      }
-      toolbar={
-        <CalendarToolbar
-          yachts={yachts}
-          filter={filter}
-          onChange={setFilter}
-          focus={focus}
-          wide={wide}
-        />
-      }
-    >
-      <View
-        style={styles.fill}
-        // A screen that another covers measures nothing.
-        onLayout={({ nativeEvent: { layout } }) =>
-          layout.width > 0 && setSize(layout)
-        }
-      >
-        {shown?.length === 0 ? (
-          <EmptyState
-            title={calendarText.noMatch}
-            message={calendarText.noMatchHint}
-            action={{
-              label: calendarText.clearFilters,
-              onPress: () => setFilter({}),
-            }}
-          />
-        ) : (
-          shown && (
-            <FleetGrid
-              key={`${wide} ${filter.type} ${filter.base}`}
-              ref={grid}
-              yachts={shown}
-              size={size}
-              focus={focus}
-              wide={wide}
-              onFocusChange={onFocusChange}
-            />
-          )
-        )}
-      </View>
-      {!stays && (!online || load.isError) && (
-        <View style={styles.floating}>
-          <Notice
-            tone="warning"
-            title={calendarText.monthNotLoaded(title)}
-            message={online ? messageOf(load.error) : common.neverLoadedHint}
-            action={
-              online
-                ? { label: common.retry, onPress: () => void load.refetch() }
-                : undefined
-            }
-          />
-        </View>
-      )}
-      {picking && (
-        <MonthSheet
-          value={month}
-          within={dates}
-          onSelect={(picked) => grid.current?.goTo(`${picked}-01`)}
-          onClose={() => setPicking(false)}
-        />
-      )}
-    </Screen>
-  );
-}
-
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  floating: {
-    position: "absolute",
-    left: space.lg,
-    right: space.lg,
-    bottom: space.lg,
-  },
-});

@@ -4,6 +4,7 @@ import { router } from "expo-router";
 import { memo, type RefObject } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button, Chip, ChipRow, Inline } from "@/components/ui";
+import { OperatorChips } from "@/features/agent-home/operator-chips";
 import { useMembership } from "@/lib/session";
 import { calendarText } from "@/lib/strings/calendar";
 import { FilterChips, type FilterChipsProps } from "./filter-chips";
@@ -24,7 +25,8 @@ export const CalendarToolbar = memo(function CalendarToolbar({
 }) {
   const agent = useMembership().role === "agent";
   return (
-    <View style={wide ? styles.oneLine : !agent && styles.twoLines}>
+    <View style={!agent && (wide ? styles.oneLine : styles.twoLines)}>
+      {agent && <OperatorChips />}
       <ChipRow>
         <Chip
           label={calendarText.freeBetween}

@@ -1,7 +1,8 @@
 import type { PlainDate, Yacht } from "@yacht-charter/rules";
+import { space } from "@yacht-charter/theme";
 import { memo } from "react";
-import { StyleSheet } from "react-native";
-import { Split, Tappable, Tile } from "@/components/ui";
+import { StyleSheet, View } from "react-native";
+import { Tappable, Tile } from "@/components/ui";
 import { useApiQuery } from "@/lib/api";
 import { weeksText } from "@/lib/strings/weeks";
 import { useFormat } from "@/lib/use-format";
@@ -31,7 +32,7 @@ export const SalesTiles = memo(function SalesTiles({
     />
   );
   return (
-    <Split>
+    <View style={styles.tiles}>
       <Tile
         label={weeksText.weeksSold}
         value={String(sales?.weeksSold ?? weeksText.unknown)}
@@ -52,8 +53,12 @@ export const SalesTiles = memo(function SalesTiles({
       ) : (
         nextFree
       )}
-    </Split>
+    </View>
   );
 });
 
-const styles = StyleSheet.create({ fill: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  // Each is as wide as its figure needs, so that no amount breaks in two.
+  tiles: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
+  fill: { flexGrow: 1 },
+});

@@ -62,7 +62,9 @@ export function CopySeasonsSheet({
             onPress={() => setYachtIds(all ? [] : others.map(({ id }) => id))}
           />
           <SaveButton
-            label={text.copyTo(yachtIds.length)}
+            label={
+              yachtIds.length > 0 ? text.copyTo(yachtIds.length) : text.copy
+            }
             disabled={yachtIds.length === 0}
             busy={copy.isPending}
             onPress={submit}

@@ -1,5 +1,6 @@
 import {
   withYearRepeated,
+  yearOf,
   yearOfSeason,
   type Season,
   type Yacht,
@@ -21,6 +22,7 @@ import {
 import { messageOf, useOnline } from "@/lib/api";
 import { yachtsText } from "@/lib/strings/yachts";
 import { useFormat } from "@/lib/use-format";
+import { useToday } from "@/lib/use-today";
 import { CopySeasonsSheet } from "./copy-seasons-sheet";
 import { SeasonSheet } from "./season-sheet";
 import { useSaveSeasons } from "./use-save-seasons";
@@ -49,7 +51,15 @@ function SeasonPrices({
   const [editing, setEditing] = useState<{ season?: Season }>();
   const [copyingYear, setCopyingYear] = useState<number>();
   const others = fleet.filter(({ id }) => id !== yacht.id);
-  const years = [...new Set(yacht.seasons.map(yearOfSeason))];
+  const thisYear = yearOf(useToday());
+  const seasonsOf = (year: number): Season[] =>
+    yacht.seasons.filter((season) => yearOfSeason(season) === year);
+  const priced = [...new Set(yacht.seasons.map(yearOfSeason))];
+  // The years on sale lead, however many have passed.
+  const years = [
+    ...priced.filter((year) => year >= thisYear),
+    ...priced.filter((year) => year < thisYear).reverse(),
+  ];
 
   async function repeat(year: number): Promise<void> {
     const seasons = withYearRepeated(yacht.seasons, year);
@@ -91,28 +101,28 @@ function SeasonPrices({
       {years.map((year) => (
         <Section key={year} title={String(year)}>
           <RowGroup>
-            {yacht.seasons
-              .filter((season) => yearOfSeason(season) === year)
-              .map((season) => (
-                <Row
-                  key={season.startDate}
-                  title={season.name}
-                  subtitle={format.range(season)}
-                  value={format.price(season.weeklyPrice)}
-                  onPress={() => setEditing({ season })}
-                />
-              ))}
+            {seasonsOf(year).map((season) => (
+              <Row
+                key={season.startDate}
+                title={season.name}
+                subtitle={format.range(season)}
+                value={format.price(season.weeklyPrice)}
+                onPress={() => setEditing({ season })}
+              />
+            ))}
           </RowGroup>
           <Inline wrap>
-            <Button
-              compact
-              grow
-              variant="secondary"
-              label={text.copyToYear(year + 1)}
-              disabled={!online}
-              onPress={() => void repeat(year)}
-            />
-            {others.length > 0 && (
+            {seasonsOf(year + 1).length < seasonsOf(year).length && (
+              <Button
+                compact
+                grow
+                variant="secondary"
+                label={text.copyToYear(year + 1)}
+                disabled={!online}
+                onPress={() => void repeat(year)}
+              />
+            )}
+            {others.length > 0 && year >= thisYear && (
               <Button
                 compact
                 grow
