@@ -54,11 +54,16 @@ export const BLANK_ROWS = `(() => {
   const scroller = ${SCROLLER};
   const { top, bottom, left, right } = scroller.getBoundingClientRect();
   const end = Math.min(bottom, top + scroller.firstChild.offsetHeight - scroller.scrollTop);
-  const has = (x, y, selector) => document.elementFromPoint(x, y)?.closest(selector);
+  const near = (box, x) => box.left - 5 <= x && x <= box.right + 5;
+  const rowAt = (y, kind) => [...scroller.querySelectorAll("[data-testid^=" + kind + "]")].find((row) => {
+    const box = row.getBoundingClientRect();
+    return box.top <= y && y < box.bottom;
+  });
   let blank = 0;
   for (let y = top + 50; y < end; y += 52) {
-    const filled = [left + 110, left + 230, right - 20].every((x) => has(x, y, "[data-testid^=lane-] [aria-label]"));
-    if (!filled || !has(left + 20, y, "[data-testid^=name-]")) blank++;
+    const boxes = [...(rowAt(y, "lane-")?.querySelectorAll("[aria-label]") ?? [])].map((part) => part.getBoundingClientRect());
+    const filled = [left + 110, left + 230, right - 5].every((x) => boxes.some((box) => near(box, x)));
+    if (!filled || !rowAt(y, "name-")) blank++;
   }
   return blank;
 })()`;

@@ -1,3 +1,4 @@
+import { compareNames } from "../format.ts";
 import type { Yacht, YachtType } from "../records/yacht.ts";
 
 /** Whether a yacht is of the wanted type and base. Bases are compared without case. */
@@ -14,5 +15,5 @@ export function suits(
 /** The fleet's bases, once each, in order. */
 export function basesOf(yachts: readonly Yacht[]): string[] {
   const bases = new Map(yachts.map(({ base }) => [base.toLowerCase(), base]));
-  return [...bases.values()].sort((a, b) => a.localeCompare(b));
+  return [...bases.values()].sort(compareNames);
 }
