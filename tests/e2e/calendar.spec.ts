@@ -176,10 +176,13 @@ test("a long fleet has no blank rows at rest, and a live change redraws only its
   await expect(page.getByTestId("name-Bonaca 39")).toBeInViewport();
   await expectFullRows();
   await expect(lane(page, "Aurora")).toHaveCount(0);
-  // A browser may forget the place of a scroller that was hidden.
-  await tab(page, "Yachts").click();
-  await tab(page, "Calendar").click();
   await page.setViewportSize({ width: 390, height: 1400 });
+  await expectFullRows();
+
+  // Opened by a link, a form has the calendar hidden behind it.
+  await page.goto("/app/bookings/new");
+  await button(page, "Back").click();
+  await page.getByTestId("name-Aurora").waitFor();
   await expectFullRows();
 });
 

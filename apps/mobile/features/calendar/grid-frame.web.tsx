@@ -30,16 +30,31 @@ export function GridFrame({
 }: GridFrameProps): ReactElement {
   const styles = useFrameStyles();
   const scroller = useRef<HTMLDivElement>(null);
+  const place = useRef({ x: initialX, y: 0 });
   useImperativeHandle(ref, () => ({
-    scrollToX: (left, animated) =>
+    scrollToX(x, animated) {
+      place.current.x = x;
       scroller.current?.scrollTo({
-        left,
+        left: x,
         behavior: animated ? "smooth" : "instant",
-      }),
+      });
+    },
   }));
+  // Behind another screen it has no size and cannot scroll, so it takes its place whenever it gets one.
   useLayoutEffect(() => {
-    scroller.current?.scrollTo({ left: initialX });
-  }, [initialX]);
+    const element = scroller.current!;
+    const sized = new ResizeObserver(() =>
+      element.scrollTo(place.current.x, place.current.y),
+    );
+    sized.observe(element);
+    return () => sized.disconnect();
+  }, []);
+
+  function report({ clientWidth, scrollLeft, scrollTop }: HTMLElement): void {
+    if (clientWidth === 0) return;
+    place.current = { x: scrollLeft, y: scrollTop };
+    onScroll(place.current);
+  }
 
   const side = [styles.side, own.stickLeft, { width: nameWidth }];
   return (
@@ -49,9 +64,7 @@ export function GridFrame({
       role="region"
       aria-label={calendarText.grid}
       tabIndex={0}
-      onScroll={({ currentTarget }) =>
-        onScroll({ x: currentTarget.scrollLeft, y: currentTarget.scrollTop })
-      }
+      onScroll={(event) => report(event.currentTarget)}
       style={SCROLLER}
     >
       <View style={{ width: nameWidth + width }}>

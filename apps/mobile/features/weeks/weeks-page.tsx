@@ -2,18 +2,15 @@ import type { PlainDate, Yacht } from "@yacht-charter/rules";
 import { space } from "@yacht-charter/theme";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
-import { QueryState, Text } from "@/components/ui";
+import { QueryState, WeekdayNames } from "@/components/ui";
 import { useBookingStarter } from "@/features/calendar/use-booking-starter";
 import { useMembership } from "@/lib/session";
-import { shortWeekdayName } from "@/lib/strings/labels";
 import { weeksText } from "@/lib/strings/weeks";
 import { useFormat } from "@/lib/use-format";
 import { useToday } from "@/lib/use-today";
 import { useWeeks } from "./use-weeks";
 import { CARD_PADDING, WeekCard } from "./week-card";
 import { partsOf } from "./week-parts";
-
-const DAYS = [0, 1, 2, 3, 4, 5, 6];
 
 interface WeeksPageProps {
   yacht: Yacht;
@@ -56,27 +53,13 @@ export const WeekdayHeads = memo(function WeekdayHeads({
   firstDay: number;
 }) {
   return (
-    <View aria-hidden style={styles.weekdays}>
-      {DAYS.map((day) => (
-        <Text
-          key={day}
-          variant="label"
-          align="center"
-          maxFontSizeMultiplier={1.2}
-          style={styles.weekday}
-        >
-          {shortWeekdayName((firstDay + day) % 7)}
-        </Text>
-      ))}
+    <View style={styles.weekdays}>
+      <WeekdayNames firstDay={firstDay} />
     </View>
   );
 });
 
 const styles = StyleSheet.create({
   page: { flexGrow: 1, gap: space.sm, paddingHorizontal: space.lg },
-  weekdays: {
-    flexDirection: "row",
-    paddingHorizontal: space.lg + CARD_PADDING,
-  },
-  weekday: { flex: 1 },
+  weekdays: { paddingHorizontal: space.lg + CARD_PADDING },
 });
