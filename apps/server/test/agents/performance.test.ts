@@ -114,6 +114,28 @@ describe("figures", () => {
     expect(sum(before.items.map((a) => a.commissionOwed))).toBe(1150);
   });
 
+  test("bookings that change agents and are cancelled at once leave the sums right", async () => {
+    const { owner, params, sell, cancel } = await agency(server);
+    const rival = await newAgent(server, owner, { name: "Rival" });
+    const agents = [params.id, rival.agentLinkId];
+    await Promise.all(
+      Array.from({ length: 8 }, async (_, n) => {
+        const booking = await sell(1000 * 2 ** n, {
+          agentLinkId: agents[n % 2],
+        });
+        await owner.api.call("editBooking", {
+          params: { id: booking.id },
+          body: { version: booking.version, agentLinkId: agents[(n + 1) % 2] },
+        });
+        if (n >= 4) await cancel(booking);
+      }),
+    );
+    expect((await owner.api.call("listAgents")).items).toMatchObject([
+      { name: "Blue Horizon", bookingsCount: 2, bookedValue: 10_000 },
+      { name: "Rival", bookingsCount: 2, bookedValue: 5000 },
+    ]);
+  });
+
   test("over a random history, each figure equals the bookings that it lists, and both follow the rules", async () => {
     const { owner, params, sell, confirm, cancel, figures } =
       await agency(server);
