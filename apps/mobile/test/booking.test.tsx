@@ -159,6 +159,12 @@ test("an edit made on top of a colleague's keeps both, and confirms the option",
     guests: 7,
     total: 5769,
   });
+
+  await tap("Record payment");
+  await pass();
+  await tap("Save payment");
+  await tap("Invoice the rest");
+  expect(await screen.findByLabelText("Amount")).toHaveDisplayValue("2884.50");
 });
 
 test("an edit whose reply was lost succeeds, and is not taken for a colleague's", async () => {

@@ -12,6 +12,7 @@ import {
   type MenuSheetProps,
 } from "@/components/ui";
 import {
+  AddInvoiceSheet,
   invoiceToShare,
   openInvoices,
   RecordPaymentSheet,
@@ -24,7 +25,7 @@ import { useToday } from "@/lib/use-today";
 import { CancelSheet, endingOf } from "./cancel-sheet";
 import { ExtendSheet } from "./extend-sheet";
 
-type Overlay = "menu" | "cancel" | "extend" | "payment";
+type Overlay = "menu" | "cancel" | "extend" | "invoice" | "payment";
 
 /** Confirming gives out an invoice number for good, so it asks first. */
 function useConfirmOption(booking: BookingDetail): {
@@ -91,6 +92,8 @@ export function BookingActions({
       return (
         <SaveButton label={text.recordPayment} onPress={show("payment")} />
       );
+    if (status === "confirmed" && booking.uninvoicedAmount > 0)
+      return <SaveButton label={text.invoiceRest} onPress={show("invoice")} />;
     return ended ? (
       <Button grow label={text.bookAgain} onPress={bookAgain} />
     ) : (
@@ -169,6 +172,9 @@ export function BookingActions({
           expiry={optionExpiresAt}
           onClose={close}
         />
+      )}
+      {overlay === "invoice" && (
+        <AddInvoiceSheet booking={booking} onClose={close} />
       )}
       <RecordPaymentSheet
         booking={booking}

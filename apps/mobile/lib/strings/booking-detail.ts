@@ -21,6 +21,7 @@ export const bookingDetail = {
   bookAgain: "Book again",
   sharePdf: "Share PDF",
   shareQuotation: "Share quotation",
+  invoiceRest: "Invoice the rest",
   recordPayment: "Record payment",
 
   balance: "Balance",
