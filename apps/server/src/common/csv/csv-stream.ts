@@ -1,5 +1,5 @@
-import { stringify } from "csv-stringify";
-import { pipeline, Readable } from "node:stream";
+import { stringify, type Options } from "csv-stringify/sync";
+import { Readable } from "node:stream";
 
 /** Strings stay text in a spreadsheet, and numbers stay numbers. */
 export type CsvValue = string | number | null | undefined;
@@ -12,6 +12,25 @@ export type CsvSeparator = "comma" | "semicolon";
 
 // A spreadsheet would drop the leading zero, or round the last digits away.
 const MANGLED_AS_NUMBER = /^(0\d+|\d{12,})$/;
+// Quoted whichever separator the reader's program assumes, unless it is a decimal number.
+const HOLDS_A_SEPARATOR = /[;\t]|,(?!\d+$)|(?<!^-?\d+),/;
+// Without it, Excel reads the file in the computer's legacy code page.
+const BOM = "\ufeff";
+const ROWS_PER_CHUNK = 250;
+
+function styleOf(separator: CsvSeparator): Options {
+  const decimalMark = separator === "comma" ? "." : ",";
+  return {
+    delimiter: separator === "comma" ? "," : ";",
+    record_delimiter: "windows",
+    quoted_match: HOLDS_A_SEPARATOR,
+    escape_formulas: true,
+    cast: {
+      number: (value) => String(value).replace(".", decimalMark),
+      string: (value) => (MANGLED_AS_NUMBER.test(value) ? `'${value}` : value),
+    },
+  };
+}
 
 /** Rows are pulled only as fast as the stream is read. */
 export function csvStream<Row>(
@@ -20,26 +39,14 @@ export function csvStream<Row>(
   separator: CsvSeparator = "comma",
 ): Readable {
   const getters = Object.values(columns);
-  async function* records(): AsyncGenerator<CsvValue[]> {
-    yield Object.keys(columns);
-    for await (const row of rows) yield getters.map((get) => get(row));
+  const style = styleOf(separator);
+  async function* chunks(): AsyncGenerator<string> {
+    yield BOM + stringify([Object.keys(columns)], style);
+    const records: CsvValue[][] = [];
+    for await (const row of rows)
+      if (records.push(getters.map((get) => get(row))) === ROWS_PER_CHUNK)
+        yield stringify(records.splice(0), style);
+    yield stringify(records, style);
   }
-  const decimalMark = separator === "comma" ? "." : ",";
-  const csv = stringify({
-    // Without it, Excel reads the file in the computer's legacy code page.
-    bom: true,
-    delimiter: separator === "comma" ? "," : ";",
-    record_delimiter: "windows",
-    quoted_match: /[,;\t\r\n]/,
-    escape_formulas: true,
-    cast: {
-      number: (value) => ({
-        value: String(value).replace(".", decimalMark),
-        quoted_match: [],
-      }),
-      string: (value) => (MANGLED_AS_NUMBER.test(value) ? `'${value}` : value),
-    },
-  });
-  // A failure destroys the returned stream, which is how its reader hears of it.
-  return pipeline(Readable.from(records()), csv, () => {});
+  return Readable.from(chunks(), { objectMode: false });
 }

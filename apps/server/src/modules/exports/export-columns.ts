@@ -70,7 +70,7 @@ export function bookingExportColumns({
 }
 
 export function invoiceExportColumns(
-  { today }: Caller,
+  { company, today }: Caller,
   taxRates: readonly number[],
 ): CsvColumns<ExportedInvoice> {
   // A void invoice keeps its row and number, and adds nothing to a column's sum.
@@ -95,13 +95,13 @@ export function invoiceExportColumns(
     "issue date": (i) => i.issueDate,
     "due date": (i) => i.dueDate,
     booking: (i) => i.bookingReference,
-    buyer: (i) => i.snapshot.buyer.name,
-    "buyer address": (i) => i.snapshot.buyer.address,
-    "buyer tax id": (i) => i.snapshot.buyer.taxId,
-    yacht: (i) => i.snapshot.charter.yachtName,
-    "start date": (i) => i.snapshot.charter.startDate,
-    "end date": (i) => i.snapshot.charter.endDate,
-    currency: (i) => i.snapshot.currency,
+    buyer: (i) => i.buyer.name,
+    "buyer address": (i) => i.buyer.address,
+    "buyer tax id": (i) => i.buyer.taxId,
+    yacht: (i) => i.charter.yachtName,
+    "start date": (i) => i.charter.startDate,
+    "end date": (i) => i.charter.endDate,
+    currency: () => company.currency,
     ...byRate,
     net: counted((i) => subtract(i.amount, i.taxAmount)),
     tax: counted((i) => i.taxAmount),
@@ -127,7 +127,11 @@ export function paymentExportColumns({
     currency: () => company.currency,
     amount: (p) => p.amount,
     "commission kept": (p) => p.commissionKept,
-    received: (p) => subtract(p.amount, p.commissionKept),
+    // A mistake and its reversal can fall in different periods, and neither ever reached the bank.
+    received: (p) =>
+      p.reversed || p.kind === "reversal"
+        ? 0
+        : subtract(p.amount, p.commissionKept),
     method: (p) => inWords(p.method),
     reference: (p) => p.reference,
     reversed: (p) => (p.reversed ? "yes" : "no"),

@@ -1,5 +1,10 @@
 import { Injectable } from "@nestjs/common";
-import type { Booking, Invoice, Payment } from "@yacht-charter/rules";
+import type {
+  Booking,
+  Invoice,
+  InvoiceSnapshot,
+  Payment,
+} from "@yacht-charter/rules";
 import { Database } from "../../common/database/database.ts";
 import {
   bookingsTable,
@@ -7,7 +12,7 @@ import {
   paymentsTable,
 } from "../../common/database/tables.ts";
 
-const PAGE_SIZE = 1000;
+const PAGE_SIZE = 500;
 const BEFORE_EVERY_ID = "00000000-0000-0000-0000-000000000000";
 
 /** Both dates are included. */
@@ -22,7 +27,26 @@ export interface ExportedBooking extends Booking {
   agentEmail: string | null;
   invoiceNumbers: string | null;
 }
-export interface ExportedInvoice extends Invoice {
+
+// Invoices are the longest file, so only what it shows is read.
+const INVOICE_FIELDS = [
+  "number",
+  "kind",
+  "status",
+  "issueDate",
+  "dueDate",
+  "lines",
+  "amount",
+  "taxAmount",
+  "paidAmount",
+  "creditedAmount",
+  "balance",
+  "reason",
+] as const;
+export interface ExportedInvoice
+  extends
+    Pick<Invoice, (typeof INVOICE_FIELDS)[number]>,
+    Pick<InvoiceSnapshot, "buyer" | "charter"> {
   bookingReference: string;
   creditsNumber: string | null;
 }
@@ -46,7 +70,7 @@ const BOOKINGS = `
 const IN_THE_SERIES = "number IS NOT NULL AND kind <> 'imported'";
 
 const INVOICES = `
-  SELECT ${invoicesTable.columns("i")},
+  SELECT ${invoicesTable.columns("i", INVOICE_FIELDS)}, snapshot->'buyer' AS buyer, snapshot->'charter' AS charter,
     (SELECT reference FROM bookings WHERE company_id = $1 AND id = i.booking_id) AS "bookingReference",
     (SELECT number FROM invoices WHERE company_id = $1 AND id = i.credits_invoice_id) AS "creditsNumber"
   FROM invoices i
@@ -108,17 +132,17 @@ export class ExportsRepository {
     lowestKey: string,
     positionOf: (row: Row) => unknown[],
   ): AsyncGenerator<Row> {
-    let after: unknown[] = [from, lowestKey];
-    for (;;) {
-      const rows = await this.database.rows<Row>(query, [
-        companyId,
-        to,
-        ...after,
-      ]);
-      yield* rows;
+    const pageAfter = (position: unknown[]): Promise<Row[]> =>
+      this.database.rows<Row>(query, [companyId, to, ...position]);
+    let next: Promise<Row[]> | undefined = pageAfter([from, lowestKey]);
+    while (next) {
+      const rows: Row[] = await next;
       const last = rows[PAGE_SIZE - 1];
-      if (!last) return;
-      after = positionOf(last);
+      // The database reads the next page while this one is written.
+      next = last && pageAfter(positionOf(last));
+      // Its failure is thrown above, unless the download ends first.
+      next?.catch(() => undefined);
+      yield* rows;
     }
   }
 }

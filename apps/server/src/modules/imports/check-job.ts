@@ -3,7 +3,6 @@ import type {
   AgentLink,
   ImportAnswers,
   ImportKind,
-  Ledger,
   Occasion,
   RefusalCode,
   Stay,
@@ -27,16 +26,11 @@ export interface CheckJob extends Snapshot {
   occasion: Omit<Occasion, "newId">;
 }
 
-export interface BookingBatch {
-  ledgers: Ledger[];
-  rowHashes: string[];
-}
-
 export interface CheckedFile {
   report: ImportReport;
   yachts: Yacht[];
-  /** Each a `BookingBatch` as JSON, so that the main thread unpacks one at a time. */
-  batches: Uint8Array<ArrayBuffer>[];
+  /** From `packBatch`. */
+  batches: Uint8Array[];
   /** The yachts and agents that the bookings name. */
   usedIds: Set<string | null>;
 }

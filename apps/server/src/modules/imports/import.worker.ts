@@ -7,15 +7,9 @@ import { Refusal, type Occasion, type Sheet } from "@yacht-charter/rules";
 import { hash } from "node:crypto";
 import { parentPort, workerData } from "node:worker_threads";
 import { v7 as newId } from "uuid";
-import type {
-  BookingBatch,
-  CheckedFile,
-  CheckJob,
-  CheckOutcome,
-} from "./check-job.ts";
+import { BATCH_SIZE, packBatch, type BookingBatch } from "./booking-batch.ts";
+import type { CheckedFile, CheckJob, CheckOutcome } from "./check-job.ts";
 import { readCsv, readWorkbook, UnreadableFile } from "./read-sheets.ts";
-
-const BATCH_SIZE = 500;
 
 const job = workerData as CheckJob;
 const occasion: Occasion = { ...job.occasion, newId };
@@ -29,7 +23,7 @@ function checkBookings(sheets: Sheet[]): CheckedFile {
   const usedIds: CheckedFile["usedIds"] = new Set();
   let batch: BookingBatch = { ledgers: [], rowHashes: [] };
   function closeBatch(): void {
-    batches.push(new TextEncoder().encode(JSON.stringify(batch)));
+    batches.push(packBatch(batch));
     batch = { ledgers: [], rowHashes: [] };
   }
 
@@ -67,10 +61,4 @@ async function check(): Promise<CheckOutcome> {
   }
 }
 
-const outcome = await check();
-parentPort?.postMessage(
-  outcome,
-  "checked" in outcome
-    ? outcome.checked.batches.map(({ buffer }) => buffer)
-    : [],
-);
+parentPort?.postMessage(await check());

@@ -16,12 +16,8 @@ import {
 import { CompaniesRepository } from "../companies/companies.repository.ts";
 import { LedgersRepository } from "../ledgers/ledgers.repository.ts";
 import { YachtsRepository } from "../yachts/yachts.repository.ts";
-import type {
-  BookingBatch,
-  CheckedFile,
-  CheckJob,
-  Snapshot,
-} from "./check-job.ts";
+import { unpackBatch } from "./booking-batch.ts";
+import type { CheckedFile, CheckJob, Snapshot } from "./check-job.ts";
 import { FileChecker } from "./file-checker.ts";
 import { ImportsRepository } from "./imports.repository.ts";
 
@@ -32,6 +28,11 @@ const changedMeanwhile = (): Refusal =>
     "stale_version",
     "Someone made a change while the file was being checked. Nothing was saved. Try again.",
   );
+
+/** The file had no clash when it was checked, so the other booking is new. */
+function rethrowClash(error: unknown): never {
+  throw sqlStateOf(error) === EXCLUSION_VIOLATION ? changedMeanwhile() : error;
+}
 
 function checkUnchanged(
   before: readonly { id: string }[],
@@ -124,23 +125,22 @@ export class ImportsService {
     );
 
     let counters = await this.companies.lockCounters(write);
-    for (const json of batches) {
-      const batch = JSON.parse(new TextDecoder().decode(json)) as BookingBatch;
+    let written = Promise.resolve();
+    for (const packed of batches) {
+      const batch = unpackBatch(packed);
       const changes = batch.ledgers.map((ledger) => {
         const numbered = withNumbers(ledger, write.occasion.company, counters);
         counters = numbered.counters;
         return { before: null, after: numbered.ledger };
       });
       this.ledgers.save(write, changes);
-      await this.imports
-        .saveRowHashes(write, batch.rowHashes)
-        .catch((error: unknown) => {
-          // The file had no clash when it was checked, so the other booking is new.
-          throw sqlStateOf(error) === EXCLUSION_VIOLATION
-            ? changedMeanwhile()
-            : error;
-        });
+      // The database writes one batch while the next is made ready.
+      const before = written;
+      written = this.imports.saveRowHashes(write, batch.rowHashes);
+      written.catch(() => undefined);
+      await before.catch(rethrowClash);
     }
+    await written.catch(rethrowClash);
     this.companies.saveCounters(write, counters);
   }
 }
