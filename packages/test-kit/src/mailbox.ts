@@ -8,7 +8,8 @@ const PATIENCE_MS = 15_000;
 export interface Mailbox {
   /** For `SMTP_URL`. */
   url: string;
-  behaviour: "accept" | "refuse" | "hang";
+  /** With "drop", it takes the mail and hangs up without confirming. */
+  behaviour: "accept" | "refuse" | "hang" | "drop";
   /** Takes the oldest unread mail to this address whose subject matches, and waits for one if need be. */
   take(to: string, subject?: RegExp): Promise<ParsedMail>;
   unread(to: string): ParsedMail[];
@@ -38,7 +39,8 @@ export async function startMailbox(): Promise<Mailbox> {
           })),
         );
         arrivals.emit("mail");
-        done();
+        if (mailbox.behaviour !== "drop") return done();
+        for (const connection of server.connections) connection.close();
       }, done);
     },
   });

@@ -4,6 +4,7 @@ import { Tokens } from "./access/tokens.ts";
 import { Clock } from "./clock.ts";
 import { Database } from "./database/database.ts";
 import { ReplyCache } from "./http/reply-cache.ts";
+import { MailClaims } from "./mail/mail-claims.ts";
 import { Mailer } from "./mail/mailer.ts";
 import { Quotas } from "./quotas.ts";
 import { SETTINGS, type Settings } from "./settings.ts";
@@ -27,6 +28,7 @@ export class CommonModule {
       ChangeFeed,
       CompanyAccess,
       CompanyWrites,
+      MailClaims,
       Mailer,
       Quotas,
       ReplyCache,

@@ -1,17 +1,20 @@
 import { Inject, Injectable } from "@nestjs/common";
-import { EMAIL_NOT_SENT, limits } from "@yacht-charter/protocol";
-import { Refusal, type Company } from "@yacht-charter/rules";
-import { withTimeout } from "es-toolkit";
-import nodemailer from "nodemailer";
+import { limits } from "@yacht-charter/protocol";
+import type { Company } from "@yacht-charter/rules";
+import { Readable } from "node:stream";
+import nodemailer, { type Transporter } from "nodemailer";
 import { logger } from "../logger.ts";
 import { Quotas, type Quota } from "../quotas.ts";
 import { SETTINGS, type Settings } from "../settings.ts";
+import { notSent, unconfirmed } from "./mail-failures.ts";
 
 export interface Mail {
   to: string;
   subject: string;
   text: string;
   attachments?: { filename: string; content: Buffer; contentType: string }[];
+  /** Awaited just before the mail's end is written, after which the mail server may deliver it. */
+  beforeHandOver?: () => Promise<void>;
 }
 
 // Both are shorter than the app's own timeout, so that it shows this failure and not "offline".
@@ -25,30 +28,38 @@ const COMPANY_MAILS: Quota = {
   message: `A company can send ${limits.mailsPerCompanyPerDay} emails a day. Try again tomorrow.`,
 };
 
-const notSent = (reason: string): Refusal =>
-  new Refusal("email_not_sent", EMAIL_NOT_SENT, { reason });
+/** A connection for one mail. */
+function transportTo(url: string, beforeEnd: () => Promise<void>): Transporter {
+  // It is not read until the mail server has accepted sender and recipient.
+  async function* pausedBeforeEnd(message: Readable): AsyncGenerator<Buffer> {
+    yield* message;
+    await beforeEnd();
+  }
+  const transport = nodemailer.createTransport({
+    url,
+    connectionTimeout: SILENCE_MS,
+    greetingTimeout: SILENCE_MS,
+    socketTimeout: SILENCE_MS,
+  });
+  transport.use("stream", (mail, done) => {
+    mail.message.processFunc((message) =>
+      Readable.from(pausedBeforeEnd(message)),
+    );
+    done();
+  });
+  return transport;
+}
 
 /** Plain-text mail over SMTP. A failure throws `email_not_sent`. Never call it inside a transaction. */
 @Injectable()
 export class Mailer {
-  private readonly transport;
-
   constructor(
     @Inject(SETTINGS) private readonly settings: Settings,
     private readonly quotas: Quotas,
-  ) {
-    this.transport = settings.SMTP_URL
-      ? nodemailer.createTransport({
-          url: settings.SMTP_URL,
-          connectionTimeout: SILENCE_MS,
-          greetingTimeout: SILENCE_MS,
-          socketTimeout: SILENCE_MS,
-        })
-      : null;
-  }
+  ) {}
 
   get isConfigured(): boolean {
-    return this.transport !== null;
+    return Boolean(this.settings.SMTP_URL);
   }
 
   /** On a company's behalf: replies go to the company, and it counts toward the company's limit. */
@@ -58,34 +69,37 @@ export class Mailer {
   }
 
   async send(
-    mail: Mail,
+    { beforeHandOver, ...mail }: Mail,
     replyTo?: { name: string; address: string },
   ): Promise<void> {
-    const { transport } = this;
-    if (!transport)
+    const { SMTP_URL, MAIL_FROM } = this.settings;
+    if (!SMTP_URL)
       throw notSent("This server has no mail server: SMTP_URL is not set.");
+    let handedOver = false;
+    const transport = transportTo(SMTP_URL, async () => {
+      await beforeHandOver?.();
+      handedOver = true;
+    });
     try {
-      await withTimeout(
-        () =>
-          transport.sendMail({
-            ...mail,
-            from: this.settings.MAIL_FROM,
-            replyTo,
-          }),
-        DEADLINE_MS,
-      );
+      await transport.sendMail({
+        ...mail,
+        from: MAIL_FROM,
+        replyTo,
+        // It closes the connection, so that a mail reported as unsent does not go later.
+        signal: AbortSignal.timeout(DEADLINE_MS),
+      });
     } catch (error) {
       // The message may quote the recipient, so only codes are logged.
       const { code, responseCode } = error as {
         code?: string;
         responseCode?: number;
       };
-      logger.warn({ code, responseCode }, "Mail was not sent");
-      throw notSent(
-        responseCode
-          ? `The mail server refused it (${responseCode}).`
-          : "The mail server did not answer.",
-      );
+      logger.warn({ code, responseCode, handedOver }, "Mail was not sent");
+      if (responseCode)
+        throw notSent(`The mail server refused it (${responseCode}).`);
+      throw handedOver
+        ? unconfirmed()
+        : notSent("The mail server did not answer.");
     }
   }
 }

@@ -3,11 +3,10 @@ import { PdfModule } from "../../common/pdf/pdf-printer.ts";
 import { LedgersModule } from "../ledgers/ledgers.module.ts";
 import { DocumentsController } from "./documents.controller.ts";
 import { DocumentsService } from "./documents.service.ts";
-import { MailClaims } from "./mail-claims.ts";
 
 @Module({
   imports: [LedgersModule, PdfModule],
   controllers: [DocumentsController],
-  providers: [DocumentsService, MailClaims],
+  providers: [DocumentsService],
 })
 export class DocumentsModule {}

@@ -8,6 +8,7 @@ import {
 } from "@yacht-charter/protocol";
 import { invoiceIn, type Ledger } from "@yacht-charter/rules";
 import type { Caller } from "../../common/access/caller.ts";
+import { MailClaims } from "../../common/mail/mail-claims.ts";
 import { Mailer } from "../../common/mail/mailer.ts";
 import { PdfPrinter } from "../../common/pdf/pdf-printer.ts";
 import { CompanyWrites } from "../../common/writes/company-writes.ts";
@@ -15,7 +16,6 @@ import { LedgersService } from "../ledgers/ledgers.service.ts";
 import { invoiceDocument } from "./invoice-document.ts";
 import { invoiceLetter } from "./invoice-letter.ts";
 import { fileNameOf } from "./invoice-wording.ts";
-import { MailClaims } from "./mail-claims.ts";
 
 export interface PdfFile {
   filename: string;
@@ -38,19 +38,20 @@ export class DocumentsService {
     return this.print(ledger, invoiceId);
   }
 
-  /** The mail goes first and is logged after, so a failure leaves no trace and can be tried again. */
+  /** The mail goes first and is logged after, so the history never claims one that failed. */
   email(
     caller: Caller,
     invoiceId: string,
     request: RouteBody<"emailInvoice">,
   ): Promise<RouteReply<"emailInvoice">> {
-    return this.claims.once(caller, async () => {
+    return this.claims.once(caller, async (beforeHandOver) => {
       const ledger = await this.ledgers.readByInvoice(caller, invoiceId);
       const mailing = planMailing(ledger, invoiceId, request, caller.today);
       await this.mailer.sendFor(caller.company, {
         to: mailing.to,
         ...invoiceLetter(ledger, mailing),
         attachments: [await this.print(ledger, invoiceId)],
+        beforeHandOver,
       });
       return this.writes.run(caller, async (write) => {
         await this.ledgers.change(write, ledger.booking.id, (current) =>

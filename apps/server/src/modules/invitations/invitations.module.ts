@@ -1,10 +1,9 @@
 import { Module } from "@nestjs/common";
-import { MailClaims } from "../documents/mail-claims.ts";
 import { InvitationsRepository } from "./invitations.repository.ts";
 import { InvitationsService } from "./invitations.service.ts";
 
 @Module({
-  providers: [InvitationsRepository, InvitationsService, MailClaims],
+  providers: [InvitationsRepository, InvitationsService],
   exports: [InvitationsService],
 })
 export class InvitationsModule {}

@@ -10,13 +10,13 @@ import {
 import type { Caller, SignedIn } from "../../common/access/caller.ts";
 import { Clock } from "../../common/clock.ts";
 import { Database } from "../../common/database/database.ts";
+import { MailClaims } from "../../common/mail/mail-claims.ts";
 import { Mailer } from "../../common/mail/mailer.ts";
 import { publicUrl, SETTINGS, type Settings } from "../../common/settings.ts";
 import {
   CompanyWrites,
   systemActor,
 } from "../../common/writes/company-writes.ts";
-import { MailClaims } from "../documents/mail-claims.ts";
 import { InvitationsRepository } from "./invitations.repository.ts";
 
 const INVITED_AS: Record<Role, string> = {

@@ -1,11 +1,10 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import { Injectable } from "@nestjs/common";
-import { EMAIL_NOT_SENT } from "@yacht-charter/protocol";
-import { Refusal } from "@yacht-charter/rules";
-import type { Caller, KeyedRequest } from "../../common/access/caller.ts";
-import { Database } from "../../common/database/database.ts";
-import { earlierReplies, replayed } from "../../common/writes/idempotency.ts";
-import { replyOf } from "../../common/writes/outcome.ts";
+import type { Caller, KeyedRequest } from "../access/caller.ts";
+import { Database } from "../database/database.ts";
+import { earlierReplies, replayed } from "../writes/idempotency.ts";
+import { replyOf } from "../writes/outcome.ts";
+import { isSurelyUnsent, unconfirmed } from "./mail-failures.ts";
 
 const LOOK_AGAIN_MS = 200;
 const MOST_LOOKS = 25;
@@ -18,22 +17,40 @@ export class MailClaims {
   /**
    * `send` must end in the caller's `CompanyWrites.run`, which stores its reply.
    * A repeat gets that reply, and waits for it if the mail is still on its way.
+   * Once `beforeHandOver` is called, the key sends no other mail unless this one was refused.
    */
   async once<Reply>(
     { company, keyed }: Caller,
-    send: () => Promise<Reply>,
+    send: (beforeHandOver?: () => Promise<void>) => Promise<Reply>,
   ): Promise<Reply> {
     if (!keyed) return send();
     for (let looks = 0; looks < MOST_LOOKS; looks++) {
       const outcome = await this.claim(company.id, keyed);
-      if (outcome === "ours")
-        return send().finally(() => this.release(company.id, keyed));
+      if (outcome === "ours") return this.sendClaimed(company.id, keyed, send);
       if (outcome !== "taken") return outcome.reply as Reply;
       await sleep(LOOK_AGAIN_MS);
     }
-    throw new Refusal("email_not_sent", EMAIL_NOT_SENT, {
-      reason: "An earlier try is still waiting for the mail server.",
-    });
+    throw unconfirmed();
+  }
+
+  private async sendClaimed<Reply>(
+    companyId: string,
+    keyed: KeyedRequest,
+    send: (beforeHandOver: () => Promise<void>) => Promise<Reply>,
+  ): Promise<Reply> {
+    let handedOver = false;
+    try {
+      const reply = await send(async () => {
+        await this.keep(companyId, keyed);
+        handedOver = true;
+      });
+      await this.release(companyId, keyed);
+      return reply;
+    } catch (error) {
+      if (!handedOver || isSurelyUnsent(error))
+        await this.release(companyId, keyed);
+      throw error;
+    }
   }
 
   /** A claim lapses, in case its server died. */
@@ -54,6 +71,14 @@ export class MailClaims {
       );
       return claimed ? "ours" : "taken";
     });
+  }
+
+  /** For as long as the key lasts, so that it outlives a server that dies now. */
+  private async keep(companyId: string, keyed: KeyedRequest): Promise<void> {
+    await this.database.rows(
+      "UPDATE mail_claims SET expires_at = now() + interval '7 days' WHERE company_id = $1 AND scope = $2",
+      [companyId, keyed.scope],
+    );
   }
 
   private async release(companyId: string, keyed: KeyedRequest): Promise<void> {
