@@ -4,7 +4,7 @@ import {
   type ImportQuery,
   type ImportReport,
 } from "@yacht-charter/protocol";
-import { Refusal, withNumbers, type ImportKind } from "@yacht-charter/rules";
+import { Refusal, type ImportKind } from "@yacht-charter/rules";
 import { isEqual, sortBy } from "es-toolkit";
 import type { Caller } from "../../common/access/caller.ts";
 import { Database } from "../../common/database/database.ts";
@@ -14,7 +14,7 @@ import {
   type Write,
 } from "../../common/writes/company-writes.ts";
 import { CompaniesRepository } from "../companies/companies.repository.ts";
-import { LedgersRepository } from "../ledgers/ledgers.repository.ts";
+import { LedgersService } from "../ledgers/ledgers.service.ts";
 import { YachtsRepository } from "../yachts/yachts.repository.ts";
 import { unpackBatch } from "./booking-batch.ts";
 import type { CheckedFile, CheckJob, Snapshot } from "./check-job.ts";
@@ -28,11 +28,6 @@ const changedMeanwhile = (): Refusal =>
     "stale_version",
     "Someone made a change while the file was being checked. Nothing was saved. Try again.",
   );
-
-/** The file had no clash when it was checked, so the other booking is new. */
-function rethrowClash(error: unknown): never {
-  throw sqlStateOf(error) === EXCLUSION_VIOLATION ? changedMeanwhile() : error;
-}
 
 function checkUnchanged(
   before: readonly { id: string }[],
@@ -50,7 +45,7 @@ export class ImportsService {
     private readonly imports: ImportsRepository,
     private readonly companies: CompaniesRepository,
     private readonly yachts: YachtsRepository,
-    private readonly ledgers: LedgersRepository,
+    private readonly ledgers: LedgersService,
     private readonly database: Database,
     private readonly writes: CompanyWrites,
   ) {}
@@ -104,7 +99,6 @@ export class ImportsService {
     this.yachts.save(write, yachts);
   }
 
-  /** Not through `LedgersService`, whose listeners would mail agents about each booking. */
   private async saveBookings(
     write: Write,
     { fleet, agents }: Snapshot,
@@ -124,23 +118,26 @@ export class ImportsService {
       ),
     );
 
-    let counters = await this.companies.lockCounters(write);
-    let written = Promise.resolve();
+    await this.store(write, batches).catch((error: unknown) => {
+      // The file had no clash when it was checked, so the other booking is new.
+      throw sqlStateOf(error) === EXCLUSION_VIOLATION
+        ? changedMeanwhile()
+        : error;
+    });
+  }
+
+  /** Quietly, or agents would be mailed about each booking. The database writes one batch while the next is unpacked. */
+  private async store(write: Write, batches: Uint8Array[]): Promise<void> {
+    let written: Promise<unknown> | undefined;
     for (const packed of batches) {
-      const batch = unpackBatch(packed);
-      const changes = batch.ledgers.map((ledger) => {
-        const numbered = withNumbers(ledger, write.occasion.company, counters);
-        counters = numbered.counters;
-        return { before: null, after: numbered.ledger };
-      });
-      this.ledgers.save(write, changes);
-      // The database writes one batch while the next is made ready.
-      const before = written;
-      written = this.imports.saveRowHashes(write, batch.rowHashes);
-      written.catch(() => undefined);
-      await before.catch(rethrowClash);
+      const { ledgers, rowHashes } = unpackBatch(packed);
+      await written;
+      await this.ledgers.storeQuietly(
+        write,
+        ledgers.map((after) => ({ before: null, after })),
+      );
+      written = this.imports.saveRowHashes(write, rowHashes);
     }
-    await written.catch(rethrowClash);
-    this.companies.saveCounters(write, counters);
+    await written;
   }
 }
