@@ -4,7 +4,7 @@ import { workerFile } from "../../paths.ts";
 import { logger } from "../logger.ts";
 import type { PdfDocument } from "./document.ts";
 
-const IDLE_MS = 60_000;
+const IDLE_MS = 20_000;
 
 /**
  * Draws PDFs in a thread, so that other requests never wait for one. The thread
@@ -19,7 +19,7 @@ export class PdfPrinter implements OnApplicationShutdown {
     idleTimeout: IDLE_MS,
     // V8 lets garbage pile up in proportion to these.
     resourceLimits: {
-      maxYoungGenerationSizeMb: 4,
+      maxYoungGenerationSizeMb: 2,
       maxOldGenerationSizeMb: 256,
     },
   }).on("error", (error) => logger.error(error, "The PDF thread failed"));
