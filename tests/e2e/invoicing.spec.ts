@@ -2,6 +2,7 @@ import { lacksPoppler } from "@yacht-charter/test-kit/poppler";
 import { addDays, dateIn } from "@yacht-charter/rules";
 import { newAgent } from "@yacht-charter/test-kit/agents";
 import { execFileSync } from "node:child_process";
+import { readFile } from "node:fs/promises";
 import {
   button,
   expect,
@@ -34,6 +35,11 @@ async function send(page, label, fields = {}) {
 async function save(page, label, fields = {}) {
   await send(page, label, fields);
   await expect(sheet(page)).toHaveCount(0);
+}
+
+async function more(page, action) {
+  await button(page, "More actions").click();
+  await button(sheet(page), action).click();
 }
 
 test("check 5: invoice cap", async ({ operator, openApp }) => {
@@ -111,11 +117,20 @@ test("a bookkeeper reverses a mistyped payment, credits, refunds and voids", asy
 
   await row(page, "0001").click();
   await button(page, "Record payment").click();
-  await save(page, "Save payment", { Amount: "450" });
+  await save(page, "Save payment", { Amount: "450", Reference: "Stmt 12" });
   await button(page, /^Payment, /).click();
   await screenshots(page, "entry");
+  await send(page, "Correct");
   await send(page, "Reverse payment");
-  await save(page, "Reverse payment", { Reason: "Typed 450 for 4500" });
+  await expect(textbox(page, "Reference")).toHaveValue("Stmt 12");
+  await screenshots(page, "correction");
+  await save(page, "Save payment", { Amount: "540" });
+  await expect(shown(page, "€540.00 paid of €4,500.00")).toBeVisible();
+  await button(page, /^Payment, /)
+    .last()
+    .click();
+  await send(page, "Reverse payment");
+  await save(page, "Reverse payment", { Reason: "Another client's" });
   await expect(shown(page, "€0.00 paid of €4,500.00")).toBeVisible();
 
   await button(page, "Record payment").click();
@@ -125,23 +140,23 @@ test("a bookkeeper reverses a mistyped payment, credits, refunds and voids", asy
   await save(page, "Save payment");
   await expect(shown(page, "€900.00 kept by the agent")).toBeVisible();
 
-  await button(page, "Credit").click();
+  await more(page, /^Credit invoice/);
   await textbox(page, "Amount").fill("300");
   await expect(sheet(page)).toContainText("Owed back to the client€300.00");
   await screenshots(page, "credit");
   await save(page, "Issue credit note", { Reason: "Broken fridge" });
-  await button(page, "Refund").scrollIntoViewIfNeeded();
+  await expect(shown(page, "Owed back to the client")).toBeVisible();
   await expectAccessible(page);
   await screenshots(page, "owed-back");
-  await button(page, "Refund").click();
+  await button(page, "Record refund").click();
   await save(page, "Save refund");
-  await expect(shown(page, "is owed back")).toHaveCount(0);
+  await expect(shown(page, "Paid in full")).toBeVisible();
   await button(page, /^Booking B-0001/).scrollIntoViewIfNeeded();
   await screenshots(page, "trail");
 
   await button(page, /^Booking B-0001/).click();
   await row(page, "0003").click();
-  await button(page, "Void").click();
+  await more(page, /^Void invoice/);
   await save(page, "Void invoice", { Reason: "Paid in cash at the base" });
   await expect(shown(page, `Voided by ${operator.email}`)).toBeVisible();
   await screenshots(page, "void");
@@ -156,6 +171,36 @@ test("a bookkeeper reverses a mistyped payment, credits, refunds and voids", asy
     uninvoicedAmount: 240,
     payouts: [{ amount: 900 }],
   });
+
+  await operator.api.call("cancelBooking", {
+    params: { id: booking.id },
+    body: {},
+  });
+  await button(page, /^Credit ADR-\d{4}-0001$/).scrollIntoViewIfNeeded();
+  await screenshots(page, "cancelled");
+  await button(page, /^Credit ADR-\d{4}-0001$/).click();
+  await save(page, "Issue credit note", { Amount: "3200" });
+  await button(page, "Record refund").click();
+  await save(page, "Save refund");
+  await expect(shown(page, "€1,000.00 was paid and is kept")).toBeVisible();
+
+  await page.goto("/app/invoices");
+  await button(page, "Export").click();
+  await button(page, /^Q\d \d{4}$/)
+    .last()
+    .click();
+  const download = page.waitForEvent("download");
+  await button(page, /^Payments/).click();
+  const [headings, ...rows] = (
+    await readFile(await (await download).path(), "utf8")
+  )
+    .trim()
+    .split("\r\n")
+    .map((line) => line.split(","));
+  // The mistakes and their reversals, the payment less commission, and the refunds.
+  expect(
+    rows.map((cells) => Number(cells[headings.indexOf("received")])),
+  ).toEqual([0, 0, 0, 0, 3600, -300, -3200]);
 });
 
 test("the Invoices tab leads from what is overdue to its PDF and a reminder", async ({
@@ -169,6 +214,7 @@ test("the Invoices tab leads from what is overdue to its PDF and a reminder", as
     ...weekIn(100),
     clientName: "Đurđica Čačić",
     clientEmail,
+    clientPhone: "+385 98 555 0110",
   });
   await operator.api.call("createInvoice", {
     body: { bookingId: late.id, amount: 1250.5, dueDate: addDays(today(), -3) },
@@ -216,4 +262,7 @@ test("the Invoices tab leads from what is overdue to its PDF and a reminder", as
   const mail = await site.mailbox.take(clientEmail, /^Reminder/);
   expect(mail.attachments).toHaveLength(1);
   await expect(shown(page, `${clientEmail} ·`)).toBeVisible();
+  await screenshots(page, "chased");
+  await button(page, "Back").click();
+  await expect(row(page, "0002")).toContainText("Reminded");
 });

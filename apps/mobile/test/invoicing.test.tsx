@@ -88,7 +88,10 @@ test("from the Invoices tab an invoice is shared, emailed and credited, and stil
   await tap("Send email");
   await screen.findByText("Sent to novak@example.com");
 
-  await tap("Credit");
+  await pass();
+  await tap("More actions");
+  await pass();
+  await tap(/^Credit invoice/);
   await pass();
   await fill("Reason", "Wrong buyer");
   await tap("I will invoice it again", "switch");

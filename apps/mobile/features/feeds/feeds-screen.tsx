@@ -1,4 +1,4 @@
-import type { Yacht } from "@yacht-charter/rules";
+import { foldText, type Yacht } from "@yacht-charter/rules";
 import { useState, type ReactElement } from "react";
 import {
   EmptyState,
@@ -7,16 +7,20 @@ import {
   QueryFallback,
   Row,
   Screen,
+  SearchBox,
   Text,
 } from "@/components/ui";
 import { useApiQuery, useYachts } from "@/lib/api";
 import { feedText } from "@/lib/strings/feeds";
 import { FeedSheet } from "./feed-sheet";
 
+const FITS_A_SCREEN = 8;
+
 export function FeedsScreen(): ReactElement {
   const yachts = useYachts();
   const feeds = useApiQuery("listFeeds");
   const [open, setOpen] = useState<Yacht | null>(null);
+  const [search, setSearch] = useState("");
   if (!yachts.data || !feeds.data)
     return (
       <Screen title={feedText.title}>
@@ -32,10 +36,21 @@ export function FeedsScreen(): ReactElement {
       title={feedText.title}
       scroll={false}
       updatedAt={feeds.dataUpdatedAt}
+      toolbar={
+        yachts.data.length > FITS_A_SCREEN && (
+          <SearchBox
+            label={feedText.search}
+            value={search}
+            onChange={setSearch}
+          />
+        )
+      }
     >
       <List
         header={<Text color="muted">{feedText.about}</Text>}
-        items={yachts.data}
+        items={yachts.data.filter(({ name }) =>
+          foldText(name).includes(foldText(search)),
+        )}
         keyOf={({ id }) => id}
         renderItem={(yacht) => (
           <Row
@@ -50,8 +65,8 @@ export function FeedsScreen(): ReactElement {
         )}
         empty={
           <EmptyState
-            title={feedText.noYachts}
-            message={feedText.noYachtsHint}
+            title={search ? feedText.noMatch : feedText.noYachts}
+            message={search ? undefined : feedText.noYachtsHint}
           />
         }
       />

@@ -4,6 +4,7 @@ import {
   type RouteBody,
 } from "@yacht-charter/protocol";
 import { isIssued, proposeBalance, sum } from "@yacht-charter/rules";
+import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useFieldArray, useWatch, type Control } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
@@ -15,6 +16,7 @@ import {
   IconButton,
   Inline,
   KeyValue,
+  Notice,
   SaveButton,
   Sheet,
   SwitchField,
@@ -76,6 +78,12 @@ export function AddInvoiceSheet({
   const { control } = form;
   const values = form.watch();
   const total = sum(linesOf(values).map(({ amount }) => amount || 0));
+
+  function editBooking(): void {
+    onClose();
+    router.push(`/bookings/${booking.id}/edit`);
+  }
+
   return (
     <Sheet
       title={t.title}
@@ -85,6 +93,17 @@ export function AddInvoiceSheet({
       error={error}
       footer={<SaveButton label={t.save} busy={busy} onPress={submit} />}
     >
+      {room.amount === 0 && (
+        <Notice
+          title={t.allInvoiced}
+          message={t.allInvoicedHint}
+          action={
+            booking.status === "confirmed"
+              ? { label: t.editPrice, onPress: editBooking }
+              : undefined
+          }
+        />
+      )}
       <ChipsField
         control={control}
         name="mode"

@@ -7,8 +7,8 @@ import { useToday } from "@/lib/use-today";
 import { AddInvoiceSheet } from "./add-invoice-sheet";
 import { BalanceOffer } from "./balance-offer";
 import { InvoiceRows } from "./invoice-rows";
+import { PayingBack } from "./paying-back";
 import { PaymentsSection } from "./payments-section";
-import { RefundNotice } from "./refund-notice";
 
 /** The invoices and payments of a booking, as sections of its detail screen. */
 export function BookingInvoices({
@@ -24,9 +24,7 @@ export function BookingInvoices({
   const proposal = proposeBalance({ booking, invoices }, today);
   return (
     <>
-      {invoices.map((invoice) => (
-        <RefundNotice key={invoice.id} invoice={invoice} />
-      ))}
+      <PayingBack booking={booking} />
       <Section
         title={t.invoices}
         action={
@@ -47,7 +45,7 @@ export function BookingInvoices({
           />
         )}
       </Section>
-      <PaymentsSection payments={payments} invoices={invoices} />
+      <PaymentsSection booking={booking} />
       {adding && (
         <AddInvoiceSheet booking={booking} onClose={() => setAdding(false)} />
       )}

@@ -37,10 +37,11 @@ export function CreditSheet({
   onClose,
 }: CreditSheetProps): ReactElement {
   const format = useFormat();
+  const isLive = booking.status !== "cancelled";
   const room = creditableAmount(invoice);
   const form = useZodForm(routes.creditInvoice.body, {
     amount: invoice.balance || room,
-    reason: "",
+    reason: isLive ? "" : t.cancelled,
     reinvoice: false,
   });
   const credit = useApiMutation("creditInvoice");
@@ -51,7 +52,6 @@ export function CreditSheet({
   });
   const { control } = form;
   const { amount, reinvoice } = form.watch();
-  const isLive = booking.status !== "cancelled";
   const overpaid = subtract(add(invoice.refundDue, amount), invoice.balance);
   return (
     <Sheet

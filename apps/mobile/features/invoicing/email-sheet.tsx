@@ -1,11 +1,8 @@
-import {
-  EMAIL_NOT_SENT,
-  routes,
-  type InvoiceView,
-} from "@yacht-charter/protocol";
+import { routes, type InvoiceView } from "@yacht-charter/protocol";
 import { Refusal } from "@yacht-charter/rules";
 import type { ReactElement } from "react";
 import {
+  Button,
   Notice,
   SaveButton,
   Sheet,
@@ -42,22 +39,32 @@ export function EmailSheet({
     toast(t.sent(sent.to));
   });
   const notSent = error instanceof Refusal && error.code === "email_not_sent";
+  // Sending again from this form would be refused, so that no retry mails twice.
+  const unconfirmed = notSent && Boolean(error.details.unconfirmed);
   const hint = missingDetailsHint(invoice);
   return (
     <Sheet
       title={reminder ? t.remind : t.email}
       subtitle={invoiceName(invoice)}
-      dirty={form.formState.isDirty}
+      dirty={form.formState.isDirty && !unconfirmed}
       onClose={onClose}
       error={notSent ? null : error}
-      footer={<SaveButton label={t.send} busy={busy} onPress={submit} />}
+      footer={
+        unconfirmed ? (
+          <Button grow label={t.understood} onPress={onClose} />
+        ) : (
+          <SaveButton label={t.send} busy={busy} onPress={submit} />
+        )
+      }
     >
       <TextField control={form.control} name="to" kind="email" label={t.to} />
       {notSent ? (
         <Notice
-          tone="danger"
-          title={EMAIL_NOT_SENT}
-          message={String(error.details.reason ?? "")}
+          tone={unconfirmed ? "warning" : "danger"}
+          title={error.message}
+          message={
+            unconfirmed ? t.unconfirmed : String(error.details.reason ?? "")
+          }
         />
       ) : (
         <Text variant="caption">{t.attached}</Text>

@@ -3,12 +3,14 @@ import type {
   ListedInvoice,
   Receivables,
 } from "@yacht-charter/protocol";
+import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import {
   Card,
   Chip,
   ChipRow,
   EmptyState,
+  IconButton,
   PagedList,
   QueryFallback,
   Screen,
@@ -71,6 +73,13 @@ export function InvoiceListScreen(): ReactElement {
       title={t.title}
       subtitle={sums.data && t.outstanding(format.money(sums.data.open.sum))}
       back={false}
+      actions={
+        <IconButton
+          icon="download-outline"
+          label={t.export}
+          onPress={() => router.push("/settings/export")}
+        />
+      }
       scroll={false}
       updatedAt={sums.dataUpdatedAt}
       toolbar={

@@ -10,6 +10,7 @@ import {
   paymentMethodLabels,
   type StatusLook,
 } from "@/lib/strings/labels";
+import { unbroken } from "@/lib/unbroken";
 import type { Format } from "@/lib/use-format";
 
 type Figures = Omit<InvoiceView, "snapshot">;
@@ -22,6 +23,8 @@ export function invoiceName(invoice: Pick<Figures, "number" | "kind">): string {
 export function invoiceLook(invoice: Figures): StatusLook {
   if (invoice.kind === "credit_note")
     return { label: standing.credit, tone: "neutral" };
+  if (invoice.refundDue > 0)
+    return { label: standing.refundDue, tone: "warning" };
   if (invoice.amount > 0 && invoice.creditedAmount === invoice.amount)
     return { label: standing.credited, tone: "neutral" };
   const look = invoiceStatusLooks[invoice.status];
@@ -33,10 +36,12 @@ export function dueText(
   format: Format,
   today: PlainDate,
 ): string {
-  if (dueDate < today) return standing.late(daysBetween(dueDate, today));
-  return dueDate === today
-    ? standing.dueToday
-    : standing.due(format.date(dueDate));
+  if (dueDate === today) return unbroken(standing.dueToday);
+  return unbroken(
+    dueDate < today
+      ? standing.late(daysBetween(dueDate, today))
+      : standing.due(format.date(dueDate)),
+  );
 }
 
 /** Where an invoice stands, in one line: `€1,000.00 paid · due 5 Jun`. */
@@ -61,10 +66,10 @@ export function standingText(
     .at(-1);
   if (last)
     return standing.paidOn(
-      format.date(last.date),
+      unbroken(format.date(last.date)),
       paymentMethodLabels[last.method],
     );
   return invoice.issueDate
-    ? standing.issuedOn(format.date(invoice.issueDate))
+    ? standing.issuedOn(unbroken(format.date(invoice.issueDate)))
     : invoice.reason;
 }

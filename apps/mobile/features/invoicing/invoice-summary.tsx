@@ -1,5 +1,11 @@
 import type { InvoiceView } from "@yacht-charter/protocol";
-import { isIssued, negate, subtract, totalsByRate } from "@yacht-charter/rules";
+import {
+  isIssued,
+  negate,
+  subtract,
+  totalsByRate,
+  type Money,
+} from "@yacht-charter/rules";
 import { Fragment, type ReactElement } from "react";
 import {
   Card,
@@ -10,7 +16,11 @@ import {
   Section,
   Text,
 } from "@/components/ui";
-import { invoiceDetail as t, invoiceKindLabels } from "@/lib/strings/invoicing";
+import {
+  correction,
+  invoiceDetail as t,
+  invoiceKindLabels,
+} from "@/lib/strings/invoicing";
 import { useFormat } from "@/lib/use-format";
 import { useToday } from "@/lib/use-today";
 import { dueText } from "./invoice-standing";
@@ -22,7 +32,17 @@ interface Props {
 const isPayable = (invoice: InvoiceView): boolean =>
   isIssued(invoice) && invoice.kind !== "credit_note";
 
-/** The figure that matters: what is left to pay, or else the amount. */
+/** The figure that matters: what is still to move, or else what did. */
+function headlineOf(invoice: InvoiceView): [label: string, figure: Money] {
+  const { amount, balance, creditedAmount, paidAmount, refundDue } = invoice;
+  if (!isPayable(invoice)) return [invoiceKindLabels[invoice.kind], amount];
+  if (refundDue > 0) return [correction.owedBack, refundDue];
+  if (balance > 0) return [t.balance, balance];
+  return paidAmount === 0 && creditedAmount > 0
+    ? [t.creditedInFull, amount]
+    : [t.paidInFull, paidAmount];
+}
+
 export function InvoiceHero({ invoice }: Props): ReactElement {
   const format = useFormat();
   const today = useToday();
@@ -34,18 +54,18 @@ export function InvoiceHero({ invoice }: Props): ReactElement {
       />
     );
 
-  const payable = isPayable(invoice);
   const owed = subtract(invoice.amount, invoice.creditedAmount);
   const { balance, dueDate, paidAmount } = invoice;
+  const [label, figure] = headlineOf(invoice);
   return (
     <Card hero>
       <Text variant="label" color="onHero">
-        {payable ? t.balance : invoiceKindLabels[invoice.kind]}
+        {label}
       </Text>
       <Text variant="display" color="onHero">
-        {format.money(payable ? balance : invoice.amount)}
+        {format.money(figure)}
       </Text>
-      {payable && (
+      {isPayable(invoice) && (paidAmount > 0 || balance > 0) && (
         <>
           <ProgressBar
             color="onHero"

@@ -11,6 +11,17 @@ export interface InvoiceInBooking {
   invoice: InvoiceView;
 }
 
+export function emailsAbout({
+  booking,
+  invoice,
+}: InvoiceInBooking): BookingDetail["history"] {
+  return booking.history.filter(
+    ({ invoiceId, type }) =>
+      invoiceId === invoice.id &&
+      (type === "invoice_emailed" || type === "reminder_emailed"),
+  );
+}
+
 /** What an invoice is tied to: credits, emails and its booking. */
 export function InvoiceTrail({
   booking,
@@ -21,11 +32,7 @@ export function InvoiceTrail({
     ({ id, creditsInvoiceId }) =>
       creditsInvoiceId === invoice.id || id === invoice.creditsInvoiceId,
   );
-  const emails = booking.history.filter(
-    ({ invoiceId, type }) =>
-      invoiceId === invoice.id &&
-      (type === "invoice_emailed" || type === "reminder_emailed"),
-  );
+  const emails = emailsAbout({ booking, invoice });
   return (
     <>
       {tied.length > 0 && (

@@ -12,7 +12,11 @@ export interface ReasonSheetProps {
   title: string;
   subtitle: string;
   explanation: string;
+  /** What the field holds at first. */
+  reason?: string;
   doneMessage: string;
+  /** In place of closing. */
+  onDone?: () => void;
   onClose: () => void;
 }
 
@@ -21,14 +25,16 @@ export function ReasonSheet({
   route,
   id,
   explanation,
+  reason = "",
   doneMessage,
+  onDone,
   ...sheet
 }: ReasonSheetProps): ReactElement {
-  const form = useZodForm(routes[route].body, { reason: "" });
+  const form = useZodForm(routes[route].body, { reason });
   const undo = useApiMutation(route);
   const { submit, busy, error } = useSubmit(form, async (body) => {
     await undo.mutateAsync({ params: { id }, body });
-    sheet.onClose();
+    (onDone ?? sheet.onClose)();
     toast(doneMessage);
   });
   return (

@@ -22,7 +22,13 @@ export function ListedInvoiceRow({
   return (
     <Row
       title={invoice.clientName}
-      subtitle={`${invoiceName(invoice)} · ${invoice.bookingReference}\n${standingText(invoice, format, today)}`}
+      subtitle={[
+        `${invoiceName(invoice)} · ${invoice.bookingReference}`,
+        standingText(invoice, format, today),
+        invoice.remindedAt && t.reminded(format.instant(invoice.remindedAt)),
+      ]
+        .filter(Boolean)
+        .join("\n")}
       value={format.money(figure)}
       trailing={<Pill {...invoiceLook(invoice)} />}
       onPress={() => openInvoice(invoice)}

@@ -3,7 +3,13 @@ import {
   type BookingDetail,
   type InvoiceView,
 } from "@yacht-charter/protocol";
-import { add, commissionNotYetKept, subtract } from "@yacht-charter/rules";
+import {
+  add,
+  commissionNotYetKept,
+  invoiceIn,
+  subtract,
+  type Payment,
+} from "@yacht-charter/rules";
 import { useRef, useState, type ReactElement } from "react";
 import {
   AmountField,
@@ -28,6 +34,8 @@ export interface RecordPaymentSheetProps {
   booking: BookingDetail;
   /** By default the oldest open invoice. */
   invoice?: InvoiceView;
+  /** A payment that was just reversed, to be typed again. */
+  replaces?: Payment;
   visible?: boolean;
   onClose: () => void;
 }
@@ -42,12 +50,24 @@ export function RecordPaymentSheet({
 function OpenSheet({
   booking,
   invoice,
+  replaces,
   onClose,
 }: RecordPaymentSheetProps): ReactElement {
   // Settled on opening, so that a payment on another device never takes the form away.
-  const [first] = useState(invoice ?? openInvoices(booking)[0]);
+  const [first] = useState(
+    replaces
+      ? invoiceIn(booking, replaces.invoiceId)
+      : (invoice ?? openInvoices(booking)[0]),
+  );
   if (first)
-    return <PaymentForm booking={booking} first={first} onClose={onClose} />;
+    return (
+      <PaymentForm
+        booking={booking}
+        first={first}
+        replaces={replaces}
+        onClose={onClose}
+      />
+    );
   return (
     <Sheet title={t.record} onClose={onClose}>
       <EmptyState
@@ -64,20 +84,22 @@ function OpenSheet({
 function PaymentForm({
   booking,
   first,
+  replaces,
   onClose,
-}: {
-  booking: BookingDetail;
-  first: InvoiceView;
-  onClose: () => void;
+}: RecordPaymentSheetProps & {
+  first: Pick<InvoiceView, "id" | "balance">;
 }): ReactElement {
+  const today = useToday();
   const format = useFormat();
   const form = useZodForm(routes.recordPayment.body, {
     invoiceId: first.id,
-    amount: first.balance,
-    commissionKept: 0,
-    date: useToday(),
-    method: "bank_transfer",
-    reference: "",
+    amount: replaces
+      ? subtract(replaces.amount, replaces.commissionKept)
+      : first.balance,
+    commissionKept: replaces?.commissionKept ?? 0,
+    date: replaces?.date ?? today,
+    method: replaces?.method ?? "bank_transfer",
+    reference: replaces?.reference ?? "",
   });
   const record = useApiMutation("recordPayment");
   const { submit, busy, error } = useSubmit(form, async (body) => {
@@ -85,8 +107,8 @@ function PaymentForm({
     onClose();
     toast(t.recorded(format.money(amount)));
   });
-  const [agentKept, setAgentKept] = useState(false);
-  const amountTyped = useRef(false);
+  const [agentKept, setAgentKept] = useState(Boolean(replaces?.commissionKept));
+  const amountTyped = useRef(Boolean(replaces));
   const { control } = form;
   const { invoiceId, amount, commissionKept } = form.watch();
   const keepable = commissionNotYetKept({ booking, payouts: booking.payouts });
@@ -108,9 +130,9 @@ function PaymentForm({
 
   return (
     <Sheet
-      title={t.record}
+      title={replaces ? t.recordAgain : t.record}
       subtitle={`${booking.clientName} · ${booking.reference}`}
-      dirty={form.formState.isDirty}
+      dirty={form.formState.isDirty || Boolean(replaces)}
       onClose={onClose}
       error={error}
       footer={<SaveButton label={t.save} busy={busy} onPress={submit} />}

@@ -1,5 +1,5 @@
 import type { ExportQuery } from "@yacht-charter/protocol";
-import { formatDate, yearOf } from "@yacht-charter/rules";
+import { formatDate } from "@yacht-charter/rules";
 import { useState, type ReactElement } from "react";
 import {
   Chip,
@@ -19,26 +19,14 @@ import { useOnline } from "@/lib/api";
 import { exportText } from "@/lib/strings/transfer";
 import { useToday } from "@/lib/use-today";
 import { deviceSeparator } from "./device-separator";
+import { usualPeriods, type Period } from "./periods";
 import { useDownload, type ExportRoute } from "./use-download";
-
-type Period = Pick<ExportQuery, "from" | "to">;
 
 const ROUTES = ["exportBookings", "exportInvoices", "exportPayments"] as const;
 const ENDS = ["from", "to"] as const;
 
-function presetsAround(year: number): ({ label: string } & Period)[] {
-  return [
-    { label: exportText.allTime },
-    ...[year, year - 1].map((one) => ({
-      label: String(one),
-      from: `${one}-01-01`,
-      to: `${one}-12-31`,
-    })),
-  ];
-}
-
 export function ExportScreen(): ReactElement {
-  const presets = presetsAround(yearOf(useToday()));
+  const presets = usualPeriods(useToday());
   // All time, so that an export made before deleting the company leaves nothing behind.
   const [period, setPeriod] = useState<Period>({});
   const [separator, setSeparator] = useState(deviceSeparator);

@@ -113,7 +113,11 @@ function ImportSteps({ kind, onKind }: ImportStepsProps): ReactElement {
         created > 0 ? (
           <SaveButton label={importText.save(created, kind)} onPress={save} />
         ) : (
-          <SaveButton label={importText.chooseAnother} onPress={choose} />
+          <SaveButton
+            variant={report.questions.length > 0 ? "secondary" : "primary"}
+            label={importText.chooseAnother}
+            onPress={choose}
+          />
         )
       }
     >

@@ -4,6 +4,8 @@ export const feedText = {
     'Subscribe to a yacht\'s address in any calendar program. It shows only "Booked" or "Option", to anyone who has the address.',
   noYachts: "No yachts yet",
   noYachtsHint: "Each yacht of the fleet can have a calendar address.",
+  search: "Search yachts",
+  noMatch: "No yacht has that name",
   on: "On",
   address: "Calendar address",
   delay:

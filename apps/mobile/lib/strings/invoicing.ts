@@ -23,6 +23,7 @@ export const paymentKindLabels: Record<Payment["kind"], string> = {
 export const standing = {
   credited: "Credited",
   credit: "Credit",
+  refundDue: "Owed back",
   draft: "Numbered when confirmed",
   paidOn: (date: string, method: string): string =>
     `Paid ${date}, ${method.toLowerCase()}`,
@@ -46,14 +47,14 @@ export const bookingMoney = {
   leaveExtrasHint: (amount: string): string =>
     `${amount} is paid on the day of embarkation.`,
   issued: (number: string | null): string => `${number} issued`,
-  owedBack: (amount: string): string => `${amount} is owed back to the client`,
-  owedBackHint: (number: string): string =>
-    `${number} was credited after it was paid.`,
 };
 
 export const addInvoice = {
   title: "Add invoice",
   room: (amount: string): string => `${amount} is left to invoice`,
+  allInvoiced: "The whole price is invoiced",
+  allInvoicedHint: "To bill more, add it to the booking as an extra first.",
+  editPrice: "Edit the booking",
   mode: "Invoice",
   modes: { amount: "By amount", lines: "By lines", extras: "For extras" },
   amount: "Amount",
@@ -74,6 +75,7 @@ export const addInvoice = {
 
 export const payment = {
   record: "Record payment",
+  recordAgain: "Record the correct payment",
   save: "Save payment",
   recorded: (amount: string): string => `Payment of ${amount} recorded`,
   invoice: "Invoice",
@@ -99,12 +101,21 @@ export const payment = {
   reversed: "Reversed",
   reverse: (kind: string): string => `Reverse ${kind.toLowerCase()}`,
   reverseHint:
-    "For a mistake, such as a mistyped amount. Both entries stay in the books.",
+    "For an entry that was made by mistake. Both entries stay in the books.",
+  correct: "Correct",
+  correctHint:
+    "First the mistake is reversed, and both entries stay in the books. Then you record the payment as it was.",
+  mistyped: "Mistyped",
   reversedDone: (kind: string): string => `${kind} reversed`,
 };
 
 export const refund = {
-  action: "Refund",
+  owedBack: (amount: string): string => `${amount} is owed back to the client`,
+  owedBackHint: (number: string): string =>
+    `${number} was credited after it was paid.`,
+  kept: (amount: string): string => `${amount} was paid and is kept`,
+  keptHint: "To pay any of it back, credit that much. Then record the refund.",
+  credit: (number: string): string => `Credit ${number}`,
   title: "Record refund",
   save: "Save refund",
   owed: (amount: string, number: string): string =>
@@ -114,12 +125,13 @@ export const refund = {
 
 export const correction = {
   reason: "Reason",
-  void: "Void",
+  voidAbout: "Withdraws it. Its number stays",
   voidTitle: "Void invoice",
   voidHint:
     "This is final. The number stays in your lists, and the amount can be invoiced again.",
   voided: (number: string): string => `${number} voided`,
-  credit: "Credit",
+  creditAbout: "Lowers it with a credit note, also before a refund",
+  cancelled: "Booking cancelled",
   creditTitle: "Credit invoice",
   creditRoom: (amount: string): string => `Up to ${amount}, tax included.`,
   creditReasonHint: "Printed on the credit note.",
@@ -134,10 +146,15 @@ export const correction = {
 export const sending = {
   share: "Share PDF",
   missingDetails: (details: readonly string[]): string =>
-    `This invoice lacks your ${listed(details)}. Add them once in Settings, and they appear here too.`,
+    `This invoice lacks your ${listed(details)}. What you add in Settings is filled in here too.`,
   addDetails: "Add company details",
   email: "Email to client",
   remind: "Send reminder",
+  call: "Call client",
+  lastSent: (when: string): string => `Last emailed ${when}`,
+  unconfirmed:
+    "The mail server took it and did not confirm. Ask the client before you send it again.",
+  understood: "OK",
   to: "To",
   send: "Send email",
   attached: "The PDF is attached, and replies go to your company's address.",
@@ -150,6 +167,9 @@ export const sending = {
 export const invoiceDetail = {
   title: "Invoice",
   balance: "Balance due",
+  paidInFull: "Paid in full",
+  creditedInFull: "Credited in full",
+  more: "More actions",
   progress: "Share paid",
   paidOf: (paid: string, amount: string): string => `${paid} paid of ${amount}`,
   afterCredits: " after credits",
@@ -178,6 +198,8 @@ export const invoiceList = {
   search: "Search number, client or reference",
   noMatches: "Nothing matches",
   noMatchesHint: "Try part of a number, a client's name or a reference.",
+  export: "Export",
+  reminded: (when: string): string => `Reminded ${when}`,
   of: (amount: string): string => `of ${amount}`,
   views: {
     all: {

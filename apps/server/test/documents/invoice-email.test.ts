@@ -63,7 +63,7 @@ test("it needs one valid recipient", async () => {
 });
 
 test("only an overdue invoice goes as a reminder", async () => {
-  const { clientEmail, send, logged } = await deposit();
+  const { api, clientEmail, send, logged } = await deposit();
   expect(await refusalOf(send({ reminder: true }))).toMatchObject({
     code: "wrong_status",
   });
@@ -74,6 +74,8 @@ test("only an overdue invoice goes as a reminder", async () => {
     "due on 17 Mar 2027, and €4,500.00 is still open",
   );
   expect(await logged()).toMatchObject([{ type: "reminder_emailed" }]);
+  const { items } = await api.call("listInvoices", { query: {} });
+  expect(items).toMatchObject([{ remindedAt: "2027-03-18T09:00:00.000Z" }]);
 });
 
 test("repeats with one key send one mail, even while the first is on its way", async () => {
@@ -119,6 +121,19 @@ test.each([
     );
   },
 );
+
+test("a mail that was handed over but never confirmed is not sent again under its key", async () => {
+  const { clientEmail, send } = await deposit();
+  server.mailbox.behaviour = "drop";
+  const unconfirmed = { status: 502, details: { unconfirmed: true } };
+  expect(await refusalOf(send({}, "dropped"))).toMatchObject(unconfirmed);
+  server.mailbox.behaviour = "accept";
+  expect(await refusalOf(send({}, "dropped"))).toMatchObject(unconfirmed);
+  expect(server.mailbox.unread(clientEmail)).toHaveLength(1);
+
+  await send({}, "on purpose");
+  expect(server.mailbox.unread(clientEmail)).toHaveLength(2);
+});
 
 test("without a mail server the reason names the setting", async () => {
   const mailer = new Mailer(readSettings({}), server.get(Quotas));

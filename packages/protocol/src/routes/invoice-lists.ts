@@ -18,7 +18,12 @@ export type InvoiceFilter = (typeof invoiceFilters)[number];
 
 export const listedInvoiceSchema = invoiceViewSchema
   .omit({ snapshot: true })
-  .extend({ clientName: z.string(), bookingReference: z.string() });
+  .extend({
+    clientName: z.string(),
+    bookingReference: z.string(),
+    /** The latest reminder, while a balance is open. */
+    remindedAt: z.iso.datetime().nullable(),
+  });
 export type ListedInvoice = z.infer<typeof listedInvoiceSchema>;
 
 export const uninvoicedBookingSchema = bookingDetailSchema.pick({

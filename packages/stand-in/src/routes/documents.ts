@@ -55,7 +55,7 @@ function invoicesOf(
 ): ListedInvoice[] {
   const { today } = call.viewer;
   const listed = ledgersOf(call)
-    .flatMap(({ booking, invoices }) =>
+    .flatMap(({ booking, invoices, history }) =>
       invoices
         .filter(
           ({ kind, status }) => kind !== "quotation" || status === "draft",
@@ -70,6 +70,13 @@ function invoicesOf(
           ...invoiceOn(today, invoice),
           clientName: booking.clientName,
           bookingReference: booking.reference,
+          remindedAt:
+            history.findLast(
+              ({ type, invoiceId }) =>
+                invoice.balance > 0 &&
+                invoiceId === invoice.id &&
+                type === "reminder_emailed",
+            )?.at ?? null,
         })),
     )
     .filter((invoice) => !status || isIn(status, invoice, today));

@@ -21,9 +21,19 @@ type Row = Omit<ListedInvoice, "overdue">;
 const COLUMNS = invoicesTable.columns(
   "i",
   listedInvoiceSchema
-    .omit({ overdue: true, clientName: true, bookingReference: true })
+    .omit({
+      overdue: true,
+      clientName: true,
+      bookingReference: true,
+      remindedAt: true,
+    })
     .keyof().options,
 );
+const REMINDED_AT = `(
+  SELECT max(at) FROM booking_history
+  WHERE i.balance > 0 AND company_id = i.company_id AND booking_id = i.booking_id
+    AND invoice_id = i.id AND type = 'reminder_emailed'
+)`;
 const DATED = "coalesce(i.issue_date, (i.created_at AT TIME ZONE 'UTC')::date)";
 
 const NEWEST_FIRST = {
@@ -62,7 +72,7 @@ export class InvoiceListRepository {
     if (q) where.add(await searchCondition(sql, company, q, where));
 
     const rows = await sql.rows<Row>(
-      `SELECT ${COLUMNS}, b.client_name AS "clientName", b.reference AS "bookingReference"
+      `SELECT ${COLUMNS}, b.client_name AS "clientName", b.reference AS "bookingReference", ${REMINDED_AT} AS "remindedAt"
        FROM ${INVOICES_WITH_BOOKINGS} WHERE ${where}
        ORDER BY ${order.sort} LIMIT ${where.parameter(limit + 1)}`,
       where.values,

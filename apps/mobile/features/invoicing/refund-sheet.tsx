@@ -1,40 +1,15 @@
 import { routes, type InvoiceView } from "@yacht-charter/protocol";
-import { useState, type ReactElement } from "react";
-import { AmountField, Notice, SaveButton, Sheet, toast } from "@/components/ui";
+import { type ReactElement } from "react";
+import { AmountField, SaveButton, Sheet, toast } from "@/components/ui";
 import { useApiMutation } from "@/lib/api";
 import { useSubmit, useZodForm } from "@/lib/forms";
-import { bookingMoney, payment, refund as t } from "@/lib/strings/invoicing";
+import { payment, refund as t } from "@/lib/strings/invoicing";
 import { useFormat } from "@/lib/use-format";
 import { useToday } from "@/lib/use-today";
 import { invoiceName } from "./invoice-standing";
 import { MovementFields } from "./movement-fields";
 
-/** Shows money that is owed back on an invoice, until it is refunded. */
-export function RefundNotice({
-  invoice,
-}: {
-  invoice: InvoiceView;
-}): ReactElement {
-  const format = useFormat();
-  const [refunding, setRefunding] = useState(false);
-  return (
-    <>
-      {invoice.refundDue > 0 && (
-        <Notice
-          tone="warning"
-          title={bookingMoney.owedBack(format.money(invoice.refundDue))}
-          message={bookingMoney.owedBackHint(invoiceName(invoice))}
-          action={{ label: t.action, onPress: () => setRefunding(true) }}
-        />
-      )}
-      {refunding && (
-        <RefundSheet invoice={invoice} onClose={() => setRefunding(false)} />
-      )}
-    </>
-  );
-}
-
-function RefundSheet({
+export function RefundSheet({
   invoice,
   onClose,
 }: {
