@@ -3,7 +3,7 @@ import { keyOf } from "./column-kinds.ts";
 import type { Column, Columns } from "./columns.ts";
 
 /** A title, a logo or export details may stand above the table. */
-export const ROWS_ABOVE_TABLE = 30;
+const ROWS_ABOVE_TABLE = 30;
 
 export interface Header {
   sheet: Sheet;

@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import { Injectable } from "@nestjs/common";
+import { limits } from "@yacht-charter/protocol";
 import type { Caller, KeyedRequest } from "../access/caller.ts";
 import { Database } from "../database/database.ts";
 import { earlierReplies, replayed } from "../writes/idempotency.ts";
@@ -76,8 +77,8 @@ export class MailClaims {
   /** For as long as the key lasts, so that it outlives a server that dies now. */
   private async keep(companyId: string, keyed: KeyedRequest): Promise<void> {
     await this.database.rows(
-      "UPDATE mail_claims SET expires_at = now() + interval '7 days' WHERE company_id = $1 AND scope = $2",
-      [companyId, keyed.scope],
+      "UPDATE mail_claims SET expires_at = now() + make_interval(days => $3) WHERE company_id = $1 AND scope = $2",
+      [companyId, keyed.scope, limits.idempotencyDays],
     );
   }
 

@@ -10,7 +10,7 @@ import { detectDelimiter } from "hucre/csv";
 import { readXlsx, type Cell as StyledCell, type CellValue } from "hucre/xlsx";
 import { fromBufferPromise } from "yauzl";
 
-export const MAX_UNPACKED_MB = 100;
+const MAX_UNPACKED_MB = 100;
 /** Leaves room for a title and empty rows. */
 const MAX_LINES = 2 * MAX_IMPORT_ROWS;
 const MAX_LINE_LENGTH = 100_000;
