@@ -4,7 +4,7 @@ import { useGrid } from "./grid-context";
 import type { Span } from "./timeline";
 
 /** A narrower end of a bar has no room for a label. */
-const LEAST_ROOM = 32;
+const LEAST_ROOM = 44;
 
 /**
  * Fills the part of a bar that is scrolled out of view, so that the label after it can be read.
