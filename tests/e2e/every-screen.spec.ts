@@ -1,10 +1,13 @@
 import { addDays, dateIn } from "@yacht-charter/rules";
 import { readdirSync } from "node:fs";
 import {
+  button,
   expect,
   expectAccessible,
   screenshots,
+  tab,
   test,
+  textbox,
 } from "./support/index.ts";
 
 /** The routes on which another spec already runs axe, by that spec. */
@@ -75,4 +78,20 @@ test("axe finds nothing serious on any other route", async ({
       await expectAccessible(page);
       await screenshots(page, `route${route.replace(/\W+/g, "-")}`);
     });
+});
+
+test("a link that is followed while signed out opens after signing in", async ({
+  site,
+  operator,
+  openApp,
+}) => {
+  const { id } = await operator.book(await operator.addYacht());
+  const page = await openApp(null, `/bookings/${id}`);
+  await textbox(page, "Email").fill(operator.email);
+  await button(page, "Send code").click();
+  const mail = await site.mailbox.take(operator.email, /^\d{6} /);
+  await textbox(page, "Code").fill(mail.subject.slice(0, 6));
+  await expect(page.getByRole("heading", { name: "Novak" })).toBeVisible();
+  await button(page, "Back").click();
+  await expect(tab(page, "Calendar")).toBeVisible();
 });

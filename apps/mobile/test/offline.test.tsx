@@ -260,6 +260,21 @@ test("a live change fetches only what it can touch, and reaches the offline copy
   expect(screen.getByText("No departures or returns")).toBeOnTheScreen();
 });
 
+test("a payment shows at once, even while another request hangs", async () => {
+  await syncAs(owner, `/bookings/${booking.id}`);
+  globalThis.fetch = (url, init) =>
+    /agent-requests/.test(url)
+      ? new Promise(() => {})
+      : standIn.fetch(url, init);
+  await addYacht(owner, { name: "Bonaca" });
+  await pass();
+  await tap("Record payment");
+  await fill("Amount", "500");
+  await tap(/^Save/);
+  await pass();
+  expect(screen.getByText(/^€500.00 paid of/)).toBeOnTheScreen();
+});
+
 test("an agent hears all of their operators, and has each one's copy offline", async () => {
   const other = await standIn.operator({ email: "other@example.com" });
   const bonaca = await addYacht(other, { name: "Bonaca" });

@@ -6,7 +6,6 @@ import type {
 import {
   addDays,
   addMonths,
-  byStartDate,
   dateIn,
   monthOf,
   overlaps,
@@ -81,12 +80,14 @@ export class OfflinePack {
     return apiQuery(this.scope, "listBookings", monthRequest(month));
   }
 
-  /** Under way, ending today or starting within two weeks, soonest first. */
+  /** Under way, ending today or starting within two weeks. By next handover, and on one day departures first. */
   private comingBookingIds(today: PlainDate): string[] {
     const coming = {
       startDate: addDays(today, -1),
       endDate: addDays(today, DETAIL_DAYS + 1),
     };
+    const turnOf = ({ startDate, endDate }: CalendarRow): string =>
+      startDate >= today ? `${startDate} departure` : `${endDate} return`;
     const ids = NEAR_MONTHS.flatMap(
       (offset) =>
         queryClient.getQueryData<{ items: CalendarRow[] }>(
@@ -94,7 +95,7 @@ export class OfflinePack {
         )?.items ?? [],
     )
       .filter((row) => overlaps(row, coming))
-      .sort(byStartDate)
+      .sort((a, b) => turnOf(a).localeCompare(turnOf(b)))
       .flatMap(({ id }) => id ?? []);
     return [...new Set(ids)].slice(0, MOST_DETAILS);
   }

@@ -20,8 +20,7 @@ export const deskText = {
     all: "All",
     none: "No bookings yet",
     noneHint: "Tap a free day in the calendar to make the first one.",
-    savedOnly:
-      "Offline, only current bookings and those opened on this device are searched.",
+    savedOnly: "Offline, only the bookings saved on this device are searched.",
     noneSaved: "No match on this device",
     noMatch: "No booking matches",
     noMatchHint:

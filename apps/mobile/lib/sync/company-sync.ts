@@ -39,6 +39,7 @@ export function syncCompany({
 
   async function refresh(): Promise<void> {
     const changes = heard.splice(0);
+    if (changes.length === 0) return;
     const touched: QueryFilters = {
       queryKey: [userId, companyId],
       predicate: ({ queryKey }) =>
@@ -51,21 +52,21 @@ export function syncCompany({
     await refetched;
   }
 
-  // A write's reply and its events share one refresh. On a slow line refreshes take turns, or none would end.
-  const requestRefresh = paced(refresh, { gatherMs: 100, signal });
-
-  function hear(change: Change | undefined): void {
-    if (!change) return;
-    heard.push(change);
-    requestRefresh();
-  }
+  // A write's reply and its events come together, and share one refresh.
+  const pace = { gatherMs: 100, signal };
+  // Others' changes take turns, or on a slow line no refresh would end. The user's own never wait.
+  const refreshInTurn = paced(refresh, pace);
+  const refreshAtOnce = paced(() => void refresh(), pace);
 
   const channel = new LiveChannel({
     api,
     companyId,
     onEvent(event) {
       if (CHANGES_ME.includes(event.type)) checkMe();
-      hear(changeOf(event));
+      const change = changeOf(event);
+      if (!change) return;
+      heard.push(change);
+      refreshInTurn();
     },
     onAccessLost: checkMe,
     // A call tells a dropped socket from a server that is out of reach.
@@ -77,7 +78,9 @@ export function syncCompany({
     onlineManager.subscribe(reopen),
     ownChanges.subscribe(() => {
       const own = ownChanges.get();
-      if (own?.companyId === companyId) hear(own.change);
+      if (own?.companyId !== companyId) return;
+      heard.push(own.change);
+      refreshAtOnce();
     }),
   ];
   channel.open();

@@ -1,5 +1,6 @@
 import type { BookingDetail, RouteRequest } from "@yacht-charter/protocol";
 import type { Person } from "@yacht-charter/stand-in";
+import { SAMPLE_YACHT } from "@yacht-charter/test-kit/samples";
 
 type Changes<Name extends "createYacht" | "createBooking"> = Partial<
   RouteRequest<Name>["body"]
@@ -10,15 +11,7 @@ export function addYacht(
   changes: Changes<"createYacht"> = {},
 ) {
   return api.call("createYacht", {
-    body: {
-      name: "Aurora",
-      type: "catamaran",
-      base: "Split",
-      berths: 10,
-      cabins: 4,
-      weeklyPrice: 5600,
-      ...changes,
-    },
+    body: { ...SAMPLE_YACHT, ...changes },
   });
 }
 
