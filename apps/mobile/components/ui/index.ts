@@ -4,7 +4,7 @@ export * from "./chip";
 export * from "./empty-state";
 export * from "./fields/amount-field";
 export * from "./fields/choice-fields";
-export { FieldFrame, PressField, type FieldProps } from "./fields/field-box";
+export { PressField } from "./fields/field-box";
 export * from "./fields/stepper-field";
 export * from "./fields/switch-field";
 export * from "./fields/text-field";

@@ -1,4 +1,4 @@
-export { screen, waitFor, within } from "@testing-library/react-native";
+export { screen, waitFor } from "@testing-library/react-native";
 export { StandIn } from "@yacht-charter/stand-in";
 export * from "./app";
 export { complaints } from "./complaints";
