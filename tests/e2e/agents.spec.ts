@@ -154,6 +154,18 @@ test("an agent with two operators finds a week, requests it and checks their com
   await expectAccessible(page);
   await button(page, /^Aurora/).click();
   await expect(button(page, /Free.*Request.*€5,600$/).first()).toBeVisible();
+
+  await tab(page, "Availability").click();
+  await button(page, /^Free between/).click();
+  await button(sheet(page), "Close").click();
+  await button(page, "2 weeks").click();
+  await expect(button(page, /^Aurora.*€11,200/)).toBeVisible();
+  await button(page, "Solent Yachts").click();
+  await expect(button(page, /^Bonaca.*£8,000/)).toBeVisible();
+  await screenshots(page, "agent-free-between");
+  await button(page, "Adria Sails").click();
+  await button(page, "Back").click();
+
   await tab(page, "Fleets").click();
   await button(page, /^Bonaca.*£4,000/).click();
   await expect(page).toHaveURL(/\/yachts\/[\w-]+$/);

@@ -32,6 +32,7 @@ import {
   Split,
   Text,
 } from "@/components/ui";
+import { OperatorChips } from "@/features/agent-home/operator-chips";
 import { WeekChips } from "@/features/booking-form/week-chips";
 import { FilterChips } from "@/features/calendar/filter-chips";
 import { useBookingStarter } from "@/features/calendar/use-booking-starter";
@@ -55,33 +56,45 @@ const filterParams = z
 
 export function FreeBetweenScreen(): ReactElement {
   const fleet = useYachts();
-  if (fleet.data) return <FreeBetween yachts={fleet.data} />;
+  // Kept here, so that it outlasts the wait for another operator's fleet.
+  const [asked, setAsked] = useState<Enquiry>();
+  if (fleet.data)
+    return <FreeBetween yachts={fleet.data} asked={asked} onAsk={setAsked} />;
   return (
     <Screen title={text.title}>
+      <OperatorChips />
       <QueryFallback query={fleet} />
     </Screen>
   );
 }
 
 /** The answer comes from the calendar's months, so it follows each tap at once, and offline too. */
-function FreeBetween({ yachts }: { yachts: Yacht[] }): ReactElement {
+function FreeBetween({
+  yachts,
+  asked,
+  onAsk,
+}: {
+  yachts: Yacht[];
+  asked: Enquiry | undefined;
+  onAsk: (enquiry: Enquiry) => void;
+}): ReactElement {
   const format = useFormat();
   const booking = useBookingStarter();
   const today = useToday();
   const near = later(useDateParam("near") ?? today, today);
   const params = useLocalSearchParams();
-  const [enquiry, setEnquiry] = useState<Enquiry>(() => ({
+  const enquiry: Enquiry = asked ?? {
     ...filterParams.parse(params),
     ...(yachts[0]
       ? weeksRange(yachts[0], addDays(near, 6), 1)
       : weeksFrom(near, 1)),
-  }));
+  };
   // A caller starts with the date, so its picker is open from the start.
   const [picking, setPicking] = useState<keyof DateRange | undefined>(
-    "startDate",
+    asked ? undefined : "startDate",
   );
   const change = (changes: Partial<Enquiry>): void =>
-    setEnquiry({ ...enquiry, ...changes });
+    onAsk({ ...enquiry, ...changes });
   const startOn = (startDate: PlainDate): void =>
     change({ startDate, endDate: addDays(startDate, nightsOf(enquiry)) });
 
@@ -102,6 +115,7 @@ function FreeBetween({ yachts }: { yachts: Yacht[] }): ReactElement {
         header={
           <>
             <Column gap="xs">
+              <OperatorChips />
               <Split>
                 {(["startDate", "endDate"] as const).map((end) => (
                   <PressField
