@@ -1,7 +1,10 @@
 import {
+  bookingDetail,
+  bookingSummarySchema,
   checkFree,
   ledgerAnnouncements,
   type Announcement,
+  type BookingSummary,
 } from "@yacht-charter/protocol";
 import {
   agentNameOf,
@@ -56,6 +59,20 @@ export function ledgersOf({ tenant, viewer }: Scope): Ledger[] {
       };
     });
 }
+
+export function summariesWhere(
+  scope: Scope,
+  wanted: (booking: Booking) => boolean,
+): BookingSummary[] {
+  return ledgersOf(scope)
+    .filter(({ booking }) => wanted(booking))
+    .map((ledger) =>
+      bookingSummarySchema.parse(bookingDetail(ledger, scope.viewer.today)),
+    );
+}
+
+export const byExpiry = (a: BookingSummary, b: BookingSummary): number =>
+  String(a.optionExpiresAt).localeCompare(String(b.optionExpiresAt));
 
 /** The ledger that holds the booking, invoice or payment with this id. */
 export function ledgerOf(

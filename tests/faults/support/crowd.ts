@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { EventEmitter, once } from "node:events";
 import { setTimeout as sleep } from "node:timers/promises";
 import { ApiClient, ApiError, OfflineError } from "@yacht-charter/client";
+import { Dice } from "../../sample/dice.ts";
 import { Desk } from "./desk.ts";
 import { scale } from "./scale.ts";
 import type { Site } from "./site.ts";
@@ -50,7 +51,7 @@ export class Crowd extends EventEmitter {
     crowd.desk = new Desk(
       yachts,
       (name, request) => crowd.send(name, request),
-      scale.seed,
+      new Dice(String(scale.seed)),
     );
     return { crowd, owner: crowd.owner };
   }

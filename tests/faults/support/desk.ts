@@ -1,6 +1,6 @@
-import { createHash } from "node:crypto";
 import type { BookingDetail } from "@yacht-charter/protocol";
 import { addDays } from "@yacht-charter/rules";
+import type { Dice } from "../../sample/dice.ts";
 
 const SEASON_DAYS = 150;
 
@@ -28,17 +28,17 @@ export class Desk {
   };
   private readonly open = new Map<string, BookingDetail>();
   private readonly today = new Date().toISOString().slice(0, 10);
-  private draws = 0;
+  private serial = 0;
 
   constructor(
     private readonly yachts: { id: string }[],
     private readonly send: Send,
-    private readonly seed: number,
+    private readonly dice: Dice,
   ) {}
 
   act() {
-    const booking = this.pick([...this.open.values()]);
-    const roll = this.below(100);
+    const booking = this.dice.pick([...this.open.values()]);
+    const roll = this.dice.below(100);
     if (!booking || roll < 35) return this.book();
     if (roll < 50) return this.move(booking);
     if (roll < 62) return this.cancel(booking);
@@ -50,10 +50,10 @@ export class Desk {
     const booking = await this.change("createBooking", {
       body: {
         ...this.stay(),
-        status: this.pick(["option", "confirmed"]),
-        clientName: `Client ${this.draws}`,
+        status: this.dice.pick(["option", "confirmed"]),
+        clientName: `Client ${++this.serial}`,
         guests: 4,
-        basePrice: 4000.01 + this.below(100),
+        basePrice: 4000.01 + this.dice.below(100),
       },
     });
     if (booking) this.journal.bookings.push(booking.id);
@@ -63,7 +63,7 @@ export class Desk {
     const moved = await this.change("editBooking", {
       params: { id },
       // The note makes it a change even if the dates come out the same.
-      body: { ...this.stay(), version, notes: `Move ${this.draws}` },
+      body: { ...this.stay(), version, notes: `Move ${++this.serial}` },
     });
     if (moved) this.journal.moves.push(`${id} ${moved.version}`);
   }
@@ -87,10 +87,10 @@ export class Desk {
   }
 
   private async pay({ invoices }: BookingDetail) {
-    const amount = this.pick([333.33, 700, 1500.5]);
+    const amount = this.dice.pick([333.33, 700, 1500.5]);
     const payment = await this.send("recordPayment", {
       body: {
-        invoiceId: this.pick(invoices).id,
+        invoiceId: this.dice.pick(invoices).id,
         amount,
         date: addDays(this.today, -1),
         method: "card",
@@ -112,22 +112,11 @@ export class Desk {
   }
 
   private stay() {
-    const startDate = addDays(this.today, 30 + this.below(SEASON_DAYS));
+    const startDate = addDays(this.today, 30 + this.dice.below(SEASON_DAYS));
     return {
-      yachtId: this.pick(this.yachts).id,
+      yachtId: this.dice.pick(this.yachts).id,
       startDate,
-      endDate: addDays(startDate, 3 + this.below(8)),
+      endDate: addDays(startDate, 3 + this.dice.below(8)),
     };
-  }
-
-  private pick<Item>(items: Item[]): Item {
-    return items[this.below(items.length)];
-  }
-
-  private below(limit: number) {
-    const hash = createHash("md5")
-      .update(`${this.seed} ${this.draws++}`)
-      .digest();
-    return hash.readUInt32BE() % limit;
   }
 }

@@ -1,10 +1,4 @@
-import {
-  agentAnnouncements,
-  bookingDetail,
-  bookingSummarySchema,
-  payoutSeenBy,
-  type BookingSummary,
-} from "@yacht-charter/protocol";
+import { agentAnnouncements, payoutSeenBy } from "@yacht-charter/protocol";
 import {
   agentFigures,
   describePeriod,
@@ -22,7 +16,6 @@ import {
   standingOf,
   withLinkTerms,
   type AgentLink,
-  type Booking,
   type ReportPeriod,
 } from "@yacht-charter/rules";
 import { agentTally, payoutsOf, rankingOf } from "../agent-tallies.ts";
@@ -33,7 +26,13 @@ import {
   type Handlers,
 } from "../handler.ts";
 import { sendInvitation } from "../invitations.ts";
-import { agentById, ledgerOf, ledgersOf, saveLedger } from "../records.ts";
+import {
+  agentById,
+  byExpiry,
+  ledgerOf,
+  saveLedger,
+  summariesWhere,
+} from "../records.ts";
 
 function visibleLink(call: CompanyCall, id: string): AgentLink {
   return linkSeenBy(call.viewer, agentById(call.tenant, id));
@@ -43,17 +42,6 @@ function saveLink(call: CompanyCall, link: AgentLink): AgentLink {
   call.tenant.agentLinks = put(call.tenant.agentLinks, link);
   call.announce(...agentAnnouncements(link));
   return link;
-}
-
-function summariesWhere(
-  call: CompanyCall,
-  wanted: (booking: Booking) => boolean,
-): BookingSummary[] {
-  return ledgersOf(call)
-    .filter(({ booking }) => wanted(booking))
-    .map((ledger) =>
-      bookingSummarySchema.parse(bookingDetail(ledger, call.viewer.today)),
-    );
 }
 
 /** Only the real server draws documents. */
@@ -97,9 +85,7 @@ export const agentHandlers: Handlers = {
       call,
       ({ status, requestedByAgent, agentLinkId }) =>
         status === "option" && requestedByAgent && agentLinkId !== null,
-    ).sort((a, b) =>
-      String(a.optionExpiresAt).localeCompare(String(b.optionExpiresAt)),
-    );
+    ).sort(byExpiry);
     return { ...paged(requests, query), count: requests.length };
   },
 

@@ -1,7 +1,6 @@
 import {
   bookingDetail,
   bookingSeenBy,
-  bookingSummarySchema,
   calendarRow,
   parseWindow,
   wholeList,
@@ -25,10 +24,11 @@ import {
 import { paged, type CompanyCall, type Handlers } from "../handler.ts";
 import {
   agentById,
+  byExpiry,
   ledgerOf,
-  ledgersOf,
   saveLedger,
   staysOf,
+  summariesWhere,
   yachtById,
 } from "../records.ts";
 import { visibleYacht } from "./yachts.ts";
@@ -47,22 +47,18 @@ function search(
   call: CompanyCall,
   { q = "", status, agentLinkId, order }: RouteQuery<"listBookings">,
 ): BookingSummary[] {
-  return ledgersOf(call)
-    .filter(
-      ({ booking }) =>
-        matchesSearch(bookingSearchText(booking), q) &&
-        (!status || booking.status === status) &&
-        (order !== "expiry" || booking.status === "option") &&
-        (!agentLinkId || booking.agentLinkId === agentLinkId),
-    )
-    .map((ledger) =>
-      bookingSummarySchema.parse(bookingDetail(ledger, call.viewer.today)),
-    )
-    .sort((a, b) =>
-      order === "expiry"
-        ? String(a.optionExpiresAt).localeCompare(String(b.optionExpiresAt))
-        : b.startDate.localeCompare(a.startDate),
-    );
+  return summariesWhere(
+    call,
+    (booking) =>
+      matchesSearch(bookingSearchText(booking), q) &&
+      (!status || booking.status === status) &&
+      (order !== "expiry" || booking.status === "option") &&
+      (!agentLinkId || booking.agentLinkId === agentLinkId),
+  ).sort(
+    order === "expiry"
+      ? byExpiry
+      : (a, b) => b.startDate.localeCompare(a.startDate),
+  );
 }
 
 export const bookingHandlers: Handlers = {
