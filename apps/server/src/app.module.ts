@@ -6,6 +6,7 @@ import { CommonModule, type Surroundings } from "./common/common.module.ts";
 import { ErrorFilter } from "./common/http/error.filter.ts";
 import { AccountsModule } from "./modules/accounts/accounts.module.ts";
 import { AgentsModule } from "./modules/agents/agents.module.ts";
+import { BackupsModule } from "./modules/backups/backups.module.ts";
 import { BookingsModule } from "./modules/bookings/bookings.module.ts";
 import { ClientsModule } from "./modules/clients/clients.module.ts";
 import { CompaniesModule } from "./modules/companies/companies.module.ts";
@@ -31,6 +32,7 @@ import { YachtsModule } from "./modules/yachts/yachts.module.ts";
     ScheduleModule.forRoot(),
     AccountsModule,
     AgentsModule,
+    BackupsModule,
     BookingsModule,
     ClientsModule,
     CompaniesModule,

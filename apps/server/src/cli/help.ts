@@ -15,6 +15,6 @@ Settings, from the environment or a .env file in this folder:
   SMTP_URL, MAIL_FROM    The mail server. Without one, sign-in codes appear here
   PUBLIC_URL             The address for links in mail
   TRUST_PROXY            true behind a reverse proxy
-  RATE_LIMIT_PER_MINUTE  Requests per user, or per address before sign-in
+  RATE_LIMIT_PER_MINUTE  Requests per user, or per IP address before sign-in
   LOG_LEVEL              info (every request), warn (default), error or silent
   SENTRY_DSN             Lets the web app send crash reports there`;

@@ -1,7 +1,7 @@
 import { inventedEmail } from "@yacht-charter/test-kit/people";
 import { MARK, TAKEN, TODAY } from "./scene.ts";
 
-// Written out by hand, so that a mistake in the route table cannot vouch for itself.
+// Stated apart from the route table, so that a mistake in it cannot vouch for itself.
 //
 // A row is a route, the statuses that it gives, and the request, which aims at marked data.
 // The statuses are for: no token, another company's owner acting in their own company,
