@@ -53,7 +53,7 @@ test("check 11: offline, cached data is shown and saving is disabled", async ({
     await button(page, "Back").click();
     await button(page, "Search").click();
     await page.getByRole("searchbox").fill("nov");
-    await expect(button(page, /^Novak Aurora/)).toBeVisible();
+    await expect(button(page, /^Novak B-0001/)).toBeVisible();
     await expectAccessible(page);
 
     await button(page, "Back").click();
@@ -116,6 +116,15 @@ test("a payment whose reply was lost counts once after a reload, and an equal on
     await button(sheet(page), /^Save/).click();
     if (answer) await button(question, answer).click();
   }
+
+  await test.step("a sheet over a sheet is accessible", async () => {
+    await button(page, "Record payment").last().click();
+    await button(sheet(page), /^Date/).click();
+    await expect(sheet(page, "Date")).toBeVisible();
+    await expectAccessible(page);
+    await button(sheet(page, "Date"), "Close").click();
+    await button(sheet(page), "Close").click();
+  });
 
   await page.route(
     "**/payments",

@@ -80,6 +80,16 @@ test.each([
   }
 });
 
+test("an agent who follows a link into the office lands on their fleets", async () => {
+  const standIn = new StandIn();
+  const agent = await standIn.agent(await standIn.operator());
+  const app = await launchApp(standIn, { as: agent, path: "/invoices" });
+  expect(app.getPathname()).toBe("/fleets");
+  await act(async () => router.push("/day"));
+  await pass();
+  expect(app.getPathname()).toBe("/fleets");
+});
+
 test("going back from a changed form asks first, and keeps what was typed", async () => {
   const standIn = new StandIn();
   const app = await launchApp(standIn, {

@@ -32,7 +32,7 @@ export function BookingRow({
       title={clientName || bookingStatusLooks.blocked.label}
       subtitle={
         <>
-          {`${booking.yachtName} · ${format.range(booking)} · ${booking.reference}`}
+          {`${booking.reference} · ${booking.yachtName} · ${format.range(booking)}`}
           {detail ? `\n${detail}` : null}
           {status === "option" && optionExpiresAt && (
             <Expiry at={optionExpiresAt} />

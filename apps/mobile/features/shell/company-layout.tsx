@@ -1,7 +1,19 @@
-import { Stack } from "expo-router";
-import type { ReactElement } from "react";
+import { Stack, usePathname } from "expo-router";
+import { useEffect, type ReactElement } from "react";
 import { MembershipContext, useSession } from "@/lib/session";
 import { useSync } from "@/lib/sync/use-sync";
+import { goHome } from "./go-home";
+
+const OFFICE_ONLY = /^\/(invoices(\/.*)?|agents(\/invite)?|options|day)$/;
+
+/** An agent who follows a link to an operator's screen would find only a refusal there. */
+function KeepOutOfOffice(): null {
+  const strayed = OFFICE_ONLY.test(usePathname());
+  useEffect(() => {
+    if (strayed) goHome();
+  }, [strayed]);
+  return null;
+}
 
 export function PlainStack(): ReactElement {
   return <Stack screenOptions={{ headerShown: false }} />;
@@ -15,6 +27,7 @@ export function CompanyLayout(): ReactElement | null {
   return (
     <MembershipContext value={membership}>
       <PlainStack />
+      {membership.role === "agent" && <KeepOutOfOffice />}
     </MembershipContext>
   );
 }

@@ -1,10 +1,10 @@
-import { router, type ErrorBoundaryProps } from "expo-router";
+import type { ErrorBoundaryProps } from "expo-router";
 import { useEffect, type ReactElement } from "react";
 import { View } from "react-native";
 import { EmptyState, themedStyles } from "@/components/ui";
 import { reportError } from "@/lib/crash-reports";
-import { homePath } from "@/lib/session";
 import { shellText } from "@/lib/strings/shell";
+import { goHome } from "./go-home";
 
 const text = shellText.crash;
 
@@ -16,8 +16,7 @@ export function CrashScreen({
   useEffect(() => reportError(error), [error]);
 
   function startOver(): void {
-    if (router.canDismiss()) router.dismissAll();
-    router.navigate(homePath());
+    goHome();
     void retry();
   }
 

@@ -13,7 +13,9 @@ import { session } from "../session/state";
 import { isWorthSaving, readSnapshot, writeSnapshot } from "./snapshot";
 import { splitStorage } from "./split-storage";
 
-const SAVE_AFTER_MS = 1000;
+/** Writing the copy takes a frame or two, so it waits for a pause in fetching, though not for ever. */
+const QUIET_MS = 1500;
+const LONGEST_WAIT_MS = 10_000;
 
 /** A new one for each use: its throttle goes by the clock, and would stall if that were set back. */
 const newPersister = (): Persister =>
@@ -81,6 +83,7 @@ export async function restoreCache(): Promise<void> {
 /** Keeps the device's copy in step with the cache and the session, until the returned function is called. */
 export function keepCacheSaved(): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
+  let deadline = 0;
   let { me } = session.get();
 
   function saveNow(): void {
@@ -89,13 +92,20 @@ export function keepCacheSaved(): () => void {
     save();
   }
 
+  function saveSoon(): void {
+    if (!timer) deadline = Date.now() + LONGEST_WAIT_MS;
+    if (Date.now() >= deadline) return;
+    clearTimeout(timer);
+    timer = setTimeout(saveNow, QUIET_MS);
+  }
+
   const subscriptions = [
     queryClient.getQueryCache().subscribe((event) => {
       const changed =
         event.type === "removed" ||
         (event.type === "updated" &&
           ["success", "error"].includes(event.action.type));
-      if (changed) timer ??= setTimeout(saveNow, SAVE_AFTER_MS);
+      if (changed) saveSoon();
     }),
     // An app in the background may be ended without warning.
     focusManager.subscribe((focused) => !focused && timer && saveNow()),

@@ -17,6 +17,7 @@ import {
   View,
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useStore } from "@/lib/store";
 import { common } from "@/lib/strings/common";
 import { ActionBar, type ActionBarProps } from "../action-bar";
 import { IconButton } from "../button";
@@ -77,6 +78,7 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const id = useId();
   const ready = useTurn(id);
+  const covered = useStore(openSheets).slice(0, -1).includes(id);
   useUnloadWarning(Boolean(dirty));
 
   async function close(): Promise<void> {
@@ -93,6 +95,8 @@ export function Sheet({
       navigationBarTranslucent
       animationType={Platform.OS === "web" ? "none" : "fade"}
       aria-label={title}
+      // A browser no longer calls a covered sheet a dialog.
+      aria-hidden={Platform.OS === "web" && covered}
       onRequestClose={close}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
