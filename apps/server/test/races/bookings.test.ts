@@ -135,3 +135,21 @@ test("payments, invoices, credits, voids and cancellations at once on one bookin
   expect(books.flatMap(({ payments }) => payments).length).toBeGreaterThan(5);
   checkBooks(books);
 });
+
+test(
+  "a first booking that races a change of currency never keeps the old one",
+  { repeats: 3 },
+  async () => {
+    const owner = await server.operator();
+    const yacht = await owner.addYacht();
+    const [change, booking] = await Promise.allSettled([
+      owner.api.call("updateCompany", { body: { currency: "USD" } }),
+      owner.book(yacht),
+    ]);
+    expect([change.status, booking.status]).toContain("fulfilled");
+    const { currency } = await owner.api.call("getCompany");
+    if (booking.status === "fulfilled")
+      expect(booking.value.invoices[0].snapshot.currency).toBe(currency);
+    else expect(booking.reason.message).toMatch(/currency was changed/);
+  },
+);

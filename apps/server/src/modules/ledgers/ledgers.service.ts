@@ -2,8 +2,10 @@ import { Injectable } from "@nestjs/common";
 import { forEveryone, ledgerAnnouncements } from "@yacht-charter/protocol";
 import {
   checkVisibleTo,
+  isCurrencyLocked,
   needsNumbers,
   newest,
+  Refusal,
   withNumbers,
   type Ledger,
   type Occasion,
@@ -118,6 +120,7 @@ export class LedgersService extends EventEmitter<{
   ): Promise<readonly LedgerChange[]> {
     if (!changes.some(({ after }) => needsNumbers(after))) return changes;
     let counters = await this.companies.lockCounters(write);
+    if (!isCurrencyLocked(counters)) await this.checkCurrency(write);
     const numbered = changes.map(({ before, after }) => {
       const taken = withNumbers(after, write.occasion.company, counters);
       counters = taken.counters;
@@ -125,5 +128,19 @@ export class LedgersService extends EventEmitter<{
     });
     this.companies.saveCounters(write, counters);
     return numbered;
+  }
+
+  /** Until the first booking is saved, the currency can change under a request that is on its way. */
+  private async checkCurrency({
+    sql,
+    companyId,
+    occasion,
+  }: Write): Promise<void> {
+    const company = await this.companies.find(sql, companyId);
+    if (company?.currency !== occasion.company.currency)
+      throw new Refusal(
+        "invalid_input",
+        "The company's currency was changed just now. Check the prices, and save again.",
+      );
   }
 }
