@@ -19,6 +19,7 @@ import { useApiMutation } from "@/lib/api";
 import { useMembership } from "@/lib/session";
 import { agentHomeText } from "@/lib/strings/agent-home";
 import { bookingStatusLooks, paymentStatusLooks } from "@/lib/strings/labels";
+import { unbroken } from "@/lib/unbroken";
 import { useFormat } from "@/lib/use-format";
 import { useToday } from "@/lib/use-today";
 
@@ -57,7 +58,7 @@ export function AgentBookingScreen({
   return (
     <Screen
       title={booking.clientName}
-      subtitle={`${booking.reference} · ${booking.yachtName} · ${format.range(booking)}`}
+      subtitle={`${booking.reference} · ${booking.yachtName} · ${unbroken(format.range(booking))}`}
       actions={<Pill {...bookingStatusLooks[status]} />}
       updatedAt={updatedAt}
       error={cancel.error}
