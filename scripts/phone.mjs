@@ -1,7 +1,8 @@
+import { spawn } from "node:child_process";
 import { existsSync } from "node:fs";
 import { networkInterfaces } from "node:os";
 import { join } from "node:path";
-import { rootDir, spawnPnpm } from "./lib/run.mjs";
+import { NO_TELEMETRY, rootDir } from "./lib/run.mjs";
 import { installAndBuild } from "./lib/workspace.mjs";
 
 /** This machine's address on the local network, passing over the usual virtual adapters. */
@@ -27,12 +28,18 @@ console.log(
 );
 await import("../bin/yacht-charter.js");
 
-// The app looks for its server on the machine that it was loaded from, at SERVER_PORT.
-const expo = spawnPnpm(["exec", "expo", "start", ...expoArguments], {
-  cwd: join(rootDir, "apps/mobile"),
-  env: { SERVER_PORT: env.PORT },
-  stdio: "inherit",
-});
+// Not through pnpm, which would leave Expo running when it is told to stop.
+const expo = spawn(
+  join("node_modules", ".bin", "expo"),
+  ["start", ...expoArguments],
+  {
+    cwd: join(rootDir, "apps/mobile"),
+    // The app looks for its server on the machine that it was loaded from, at SERVER_PORT.
+    env: { ...env, ...NO_TELEMETRY, SERVER_PORT: env.PORT },
+    shell: process.platform === "win32",
+    stdio: "inherit",
+  },
+);
 // Expo reads the keyboard, so Ctrl-C reaches only it.
 expo.once("exit", () => process.emit("SIGINT"));
 process.once("exit", () => expo.kill());

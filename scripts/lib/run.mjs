@@ -10,7 +10,7 @@ const { packageManager } = JSON.parse(
   readFileSync(join(rootDir, "package.json"), "utf8"),
 );
 
-const NO_TELEMETRY = {
+export const NO_TELEMETRY = {
   DO_NOT_TRACK: "1",
   EXPO_NO_TELEMETRY: "1",
   TURBO_NO_UPDATE_NOTIFIER: "1",
