@@ -87,6 +87,27 @@ export function FleetCalendar({
       ),
     [stays, shown, month],
   );
+  const actions = useMemo(
+    () => (
+      <>
+        <Button
+          compact
+          variant="secondary"
+          label={calendarText.today}
+          onPress={() => grid.current?.goTo(today)}
+        />
+        {!agent && (
+          <IconButton
+            variant="primary"
+            icon="add"
+            label={calendarText.newBooking}
+            onPress={() => router.push("/bookings/new")}
+          />
+        )}
+      </>
+    ),
+    [agent, today],
+  );
   const title = formatDate(month, "MMMM yyyy");
 
   return (
@@ -103,24 +124,7 @@ export function FleetCalendar({
         .join(" · ")}
       onTitlePress={() => setPicking(true)}
       updatedAt={load.dataUpdatedAt}
-      actions={
-        <>
-          <Button
-            compact
-            variant="secondary"
-            label={calendarText.today}
-            onPress={() => grid.current?.goTo(today)}
-          />
-          {!agent && (
-            <IconButton
-              variant="primary"
-              icon="add"
-              label={calendarText.newBooking}
-              onPress={() => router.push("/bookings/new")}
-            />
-          )}
-        </>
-      }
+      actions={actions}
       toolbar={
         <CalendarToolbar
           yachts={yachts}

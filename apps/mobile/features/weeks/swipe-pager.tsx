@@ -28,7 +28,8 @@ export const Dragging = createContext(createStore(false));
 export interface SwipePagerProps {
   /** Any whole number: the pages have no end. */
   page: number;
-  onPageChange: (page: number) => void;
+  /** By 1 or -1. */
+  onTurn: (pages: number) => void;
   /** Give a memoised component, or every turn redraws all three pages. */
   renderPage: (page: number) => ReactElement;
 }
@@ -39,7 +40,7 @@ const inertIf = (inert: boolean): object => ({ inert });
 /** Pages side by side that follow the finger. Both neighbours are drawn, and so loaded, ahead. */
 export function SwipePager({
   page,
-  onPageChange,
+  onTurn,
   renderPage,
 }: SwipePagerProps): ReactElement {
   const [width, setWidth] = useState(0);
@@ -74,7 +75,7 @@ export function SwipePager({
         completed && Math.abs(pulled) > TURN_AT ? Math.sign(pulled) : 0;
       position.set(withTiming(page + turn, SLIDE));
       scheduleOnRN(release);
-      if (turn !== 0) scheduleOnRN(onPageChange, page + turn);
+      if (turn !== 0) scheduleOnRN(onTurn, turn);
     });
   const slid = useAnimatedStyle(() => ({
     transform: [{ translateX: -position.get() * width }],

@@ -2,14 +2,14 @@ import type { PlainDate, Yacht } from "@yacht-charter/rules";
 import { space } from "@yacht-charter/theme";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
-import { QueryState, WeekdayNames } from "@/components/ui";
+import { QueryState } from "@/components/ui";
 import { useBookingStarter } from "@/features/calendar/use-booking-starter";
 import { useMembership } from "@/lib/session";
 import { weeksText } from "@/lib/strings/weeks";
 import { useFormat } from "@/lib/use-format";
 import { useToday } from "@/lib/use-today";
 import { useWeeks } from "./use-weeks";
-import { CARD_PADDING, WeekCard } from "./week-card";
+import { WeekCard } from "./week-card";
 import { partsOf } from "./week-parts";
 
 interface WeeksPageProps {
@@ -46,20 +46,6 @@ export const WeeksPage = memo(function WeeksPage({
   );
 });
 
-/** It stays in place above the pages, since all of a yacht's weeks start on the same day. */
-export const WeekdayHeads = memo(function WeekdayHeads({
-  firstDay,
-}: {
-  firstDay: number;
-}) {
-  return (
-    <View style={styles.weekdays}>
-      <WeekdayNames firstDay={firstDay} />
-    </View>
-  );
-});
-
 const styles = StyleSheet.create({
   page: { flexGrow: 1, gap: space.sm, paddingHorizontal: space.lg },
-  weekdays: { paddingHorizontal: space.lg + CARD_PADDING },
 });

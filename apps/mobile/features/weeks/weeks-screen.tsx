@@ -1,21 +1,9 @@
-import {
-  addDays,
-  formatRange,
-  holdsNight,
-  weeksRange,
-  yearOf,
-  type PlainDate,
-  type Yacht,
-} from "@yacht-charter/rules";
-import { space } from "@yacht-charter/theme";
+import type { PlainDate, Yacht } from "@yacht-charter/rules";
 import { router } from "expo-router";
-import { useCallback, useState, type ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { useState, type ReactElement } from "react";
 import {
   Button,
-  DateSheet,
   IconButton,
-  Inline,
   Notice,
   PickerSheet,
   Screen,
@@ -23,17 +11,10 @@ import {
 import { describeYacht } from "@/features/yachts/describe-yacht";
 import { WithYacht } from "@/features/yachts/with-yacht";
 import { useMembership } from "@/lib/session";
-import { calendarText } from "@/lib/strings/calendar";
 import { yachtTypeLabels } from "@/lib/strings/labels";
 import { weeksText } from "@/lib/strings/weeks";
 import { useDateParam } from "@/lib/use-date-param";
-import { useToday } from "@/lib/use-today";
-import { SalesTiles } from "./sales-tiles";
-import { SwipePager } from "./swipe-pager";
-import { useWeeks, WEEKS_PER_PAGE } from "./use-weeks";
-import { WeekdayHeads, WeeksPage } from "./weeks-page";
-
-const PAGE_DAYS = 7 * WEEKS_PER_PAGE;
+import { WeekBrowser } from "./week-browser";
 
 export function WeeksScreen(): ReactElement {
   const from = useDateParam("from");
@@ -56,33 +37,14 @@ function YachtWeeks({
   opensOn: PlainDate | undefined;
 }): ReactElement {
   const operator = useMembership().role !== "agent";
-  const today = useToday();
-  const [sheet, setSheet] = useState<"yacht" | "date">();
-  // Page 0 starts with the week that holds the anchor. Both stay when the yacht is switched.
-  const [{ anchor, page }, setPlace] = useState({
-    anchor: opensOn ?? today,
-    page: 0,
-  });
-  const dateOf = (index: number): PlainDate =>
-    addDays(anchor, PAGE_DAYS * index);
-  const turnTo = (index: number): void => setPlace({ anchor, page: index });
-  const goTo = useCallback(
-    (date: PlainDate) =>
-      setPlace(({ page }) => ({
-        anchor: addDays(date, -PAGE_DAYS * page),
-        page,
-      })),
-    [],
-  );
-  const shown = weeksRange(yacht, dateOf(page), WEEKS_PER_PAGE);
-  const { dataUpdatedAt } = useWeeks(yacht, dateOf(page));
-
+  const [switching, setSwitching] = useState(false);
+  const [savedAt, setSavedAt] = useState<number>();
   return (
     <Screen
       title={yacht.name}
       subtitle={`${yachtTypeLabels[yacht.type]} · ${yacht.base}`}
-      onTitlePress={fleet.length > 1 ? () => setSheet("yacht") : undefined}
-      updatedAt={dataUpdatedAt}
+      onTitlePress={fleet.length > 1 ? () => setSwitching(true) : undefined}
+      updatedAt={savedAt}
       actions={
         operator && (
           <>
@@ -102,53 +64,13 @@ function YachtWeeks({
       }
     >
       {!yacht.active && <Notice message={weeksText.inactive} />}
-      {operator && (
-        <SalesTiles
-          yacht={yacht}
-          year={yearOf(addDays(shown.startDate, PAGE_DAYS / 2))}
-          onGoTo={goTo}
-        />
-      )}
-      <Inline style={styles.stepper}>
-        <IconButton
-          variant="link"
-          icon="chevron-back"
-          label={weeksText.earlier}
-          onPress={() => turnTo(page - 1)}
-        />
-        <Button
-          grow
-          variant="link"
-          icon="calendar-outline"
-          label={formatRange(shown)}
-          aria-label={weeksText.goToDateFrom(formatRange(shown))}
-          onPress={() => setSheet("date")}
-        />
-        {!holdsNight(shown, today) && (
-          <Button
-            variant="link"
-            label={calendarText.today}
-            onPress={() => goTo(today)}
-          />
-        )}
-        <IconButton
-          variant="link"
-          icon="chevron-forward"
-          label={weeksText.later}
-          onPress={() => turnTo(page + 1)}
-        />
-      </Inline>
-      <View style={styles.edgeToEdge}>
-        <WeekdayHeads firstDay={yacht.changeoverDay} />
-        <SwipePager
-          page={page}
-          onPageChange={turnTo}
-          renderPage={(index) => (
-            <WeeksPage yacht={yacht} from={dateOf(index)} />
-          )}
-        />
-      </View>
-      {sheet === "yacht" && (
+      <WeekBrowser
+        yacht={yacht}
+        opensOn={opensOn}
+        withSales={operator}
+        onSavedCopy={setSavedAt}
+      />
+      {switching && (
         <PickerSheet
           title={weeksText.switchYacht}
           choices={fleet.map((other) => ({
@@ -158,22 +80,9 @@ function YachtWeeks({
           }))}
           value={yacht.id}
           onSelect={(id) => router.setParams({ id })}
-          onClose={() => setSheet(undefined)}
-        />
-      )}
-      {sheet === "date" && (
-        <DateSheet
-          title={weeksText.goToDate}
-          value={shown.startDate}
-          onSelect={goTo}
-          onClose={() => setSheet(undefined)}
+          onClose={() => setSwitching(false)}
         />
       )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  stepper: { marginVertical: -space.md + 2 },
-  edgeToEdge: { flexGrow: 1, gap: space.sm, marginHorizontal: -space.lg },
-});
