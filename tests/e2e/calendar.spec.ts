@@ -159,7 +159,8 @@ test("a long fleet has no blank rows at rest, and a live change redraws only its
       .poll(async () => (await weber.boundingBox())!.x - nameColumn.width)
       .toBeCloseTo(7, -1);
   await expectLabelAtEdge();
-  await expect(shown(page, "Loading…")).toHaveCount(0);
+  // June and August are drawn after July, and each is one run of free nights.
+  await expect(lane(page, "Aurora").getByRole("button")).toHaveCount(3);
 
   const redrawn = await rowsRedrawnBy(page, async () => {
     await operator.book(aurora, nights(10, 17));
