@@ -4,6 +4,7 @@ import { OFFLINE_MESSAGE } from "@yacht-charter/client";
 import { addDays, addMonths } from "@yacht-charter/rules";
 import { router } from "expo-router";
 import { apiQuery, monthRequest, queryClient } from "@/lib/api";
+import { shareFile } from "@/lib/files";
 import { signOut } from "@/lib/session";
 import { session } from "@/lib/session/state";
 import { tokenVault } from "@/lib/session/token-vault";
@@ -109,11 +110,18 @@ test("a copy older than 7 days is not shown", async () => {
 test("signing out offline leaves no client name on the device", async () => {
   await syncAs(owner, "/settings");
   expect(await stored()).toContain("Novak");
+  await shareFile({
+    bytes: Uint8Array.of(1),
+    fileName: "Novak.pdf",
+    mediaType: "application/pdf",
+  });
+  expect(device.files.size).toBe(1);
   await setAirplaneMode(standIn, true);
   await act(signOut);
   await pass(2000);
   expect(await storedValues()).toEqual([]);
   expect(device.keychain.size).toBe(0);
+  expect(device.files.size).toBe(0);
 
   await launchApp(standIn);
   expect(screen.getByRole("heading", { name: "Sign in" })).toBeOnTheScreen();

@@ -14,3 +14,6 @@ export async function shareFile({
   link.click();
   setTimeout(() => URL.revokeObjectURL(link.href), RELEASE_AFTER_MS);
 }
+
+/** Downloads are the user's own, and out of the page's reach. */
+export function removeSharedFiles(): void {}

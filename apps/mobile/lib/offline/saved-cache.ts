@@ -9,6 +9,7 @@ import type { Me } from "@yacht-charter/protocol";
 import Constants from "expo-constants";
 import { CACHE_LIFE_MS, queryClient } from "../api/query-client";
 import { reportError } from "../crash-reports";
+import { removeSharedFiles } from "../files";
 import { session } from "../session/state";
 import { isWorthSaving, readSnapshot, writeSnapshot } from "./snapshot";
 import { splitStorage } from "./split-storage";
@@ -31,6 +32,11 @@ const newPersister = (): Persister =>
 const busterFor = (me: Me): string =>
   `${me.id} ${Constants.expoConfig?.version}`;
 
+async function clearDevice(): Promise<void> {
+  await newPersister().removeClient();
+  removeSharedFiles();
+}
+
 let lastWrite: Promise<unknown> = Promise.resolve();
 
 /** Writes take turns, so that one under way cannot outlive a sign-out. */
@@ -38,7 +44,7 @@ function save(): void {
   lastWrite = lastWrite
     .then(() => {
       const { me } = session.get();
-      if (!me) return newPersister().removeClient();
+      if (!me) return clearDevice();
       const dehydrateOptions = {
         shouldDehydrateQuery: isWorthSaving,
         shouldDehydrateMutation: () => false,
@@ -70,7 +76,7 @@ function dropLostCompanies(before: Me | null, me: Me | null): void {
 /** Fills the cache from the device. Call it once the session is restored. */
 export async function restoreCache(): Promise<void> {
   const { me } = session.get();
-  if (!me) return newPersister().removeClient();
+  if (!me) return clearDevice();
   await persistQueryClientRestore({
     queryClient,
     persister: newPersister(),

@@ -52,10 +52,21 @@ jest.mock("expo-network", () => ({
 
 jest.mock("expo-file-system", () => ({
   Paths: { cache: "file:///cache" },
-  File: class {
+  Directory: class {
     uri: string;
+    exists = true;
     constructor(...parts: string[]) {
       this.uri = parts.join("/");
+    }
+    delete() {
+      for (const uri of mockDevice.files.keys())
+        if (uri.startsWith(`${this.uri}/`)) mockDevice.files.delete(uri);
+    }
+  },
+  File: class {
+    uri: string;
+    constructor(...parts) {
+      this.uri = parts.map((part) => part.uri ?? part).join("/");
     }
     create() {}
     write(bytes: Uint8Array) {
