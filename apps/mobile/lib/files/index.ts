@@ -1,2 +1,3 @@
+export { removeCachedFiles } from "./cached-files";
 export * from "./pick-file";
 export * from "./share-file";

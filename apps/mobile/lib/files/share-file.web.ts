@@ -14,6 +14,3 @@ export async function shareFile({
   link.click();
   setTimeout(() => URL.revokeObjectURL(link.href), RELEASE_AFTER_MS);
 }
-
-/** Downloads are the user's own, and out of the page's reach. */
-export function removeSharedFiles(): void {}

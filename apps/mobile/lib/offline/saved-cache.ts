@@ -9,7 +9,7 @@ import type { Me } from "@yacht-charter/protocol";
 import Constants from "expo-constants";
 import { CACHE_LIFE_MS, queryClient } from "../api/query-client";
 import { reportError } from "../crash-reports";
-import { removeSharedFiles } from "../files";
+import { removeCachedFiles } from "../files";
 import { session } from "../session/state";
 import { isWorthSaving, readSnapshot, writeSnapshot } from "./snapshot";
 import { splitStorage } from "./split-storage";
@@ -34,7 +34,7 @@ const busterFor = (me: Me): string =>
 
 async function clearDevice(): Promise<void> {
   await newPersister().removeClient();
-  removeSharedFiles();
+  removeCachedFiles();
 }
 
 let lastWrite: Promise<unknown> = Promise.resolve();

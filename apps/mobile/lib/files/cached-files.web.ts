@@ -1,0 +1,2 @@
+/** A browser keeps no copies, and downloads are the user's own. */
+export function removeCachedFiles(): void {}
