@@ -108,6 +108,12 @@ export const bookingStories = {
     await owner.call("deleteYacht", about(yacht));
     expect((await owner.call("listYachts")).items).toEqual([]);
     expect(await owner.refused("getYacht", about(yacht))).toBe("404 not_found");
+    const edit = (changes) =>
+      about(booking, { body: { version: 1, ...changes } });
+    expect(
+      await owner.refused("editBooking", edit({ endDate: "2027-07-03" })),
+    ).toBe("422 yacht_inactive");
+    await owner.call("editBooking", edit({ guests: 5 }));
     expect(await owner.refused("createBooking", stay(8, 15))).toBe(
       "404 not_found",
     );

@@ -71,6 +71,11 @@ export function editBooking(
 
   const { yacht, agent } = parties;
   if (changes.yachtId) checkTakesBookings(yacht);
+  if (yacht.deleted && (changes.startDate || changes.endDate))
+    throw new Refusal(
+      "yacht_inactive",
+      `${yacht.name} was deleted. Choose another yacht for the new dates.`,
+    );
   const commission =
     "agentLinkId" in changes || !agent
       ? agentTerms(agent, terms.commissionPct)

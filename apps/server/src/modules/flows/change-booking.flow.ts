@@ -99,9 +99,12 @@ export class ChangeBookingFlow {
     const agent = wanted.agentLinkId
       ? await this.agentLinks.get(sql, companyId, wanted.agentLinkId)
       : null;
-    const yacht = await (takesRoom
-      ? this.yachts.lock(write, wanted.yachtId)
-      : this.yachts.get(sql, companyId, wanted.yachtId));
+    // A deleted yacht has no lock to take, and the rules give it no new nights.
+    const [locked] = takesRoom
+      ? await this.yachts.lockAll(write, [wanted.yachtId])
+      : [];
+    const yacht =
+      locked ?? (await this.yachts.get(sql, companyId, wanted.yachtId));
     const after = editBooking(before, edit, { yacht, agent }, occasion);
     if (takesRoom)
       checkFree(
