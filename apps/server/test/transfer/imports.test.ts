@@ -38,6 +38,28 @@ async function fleet() {
   };
 }
 
+// It comes first, while the tables are nearly empty.
+test("a large import after a few trial bookings does not read the whole table for each row", async () => {
+  const { send } = await fleet();
+  const nights = (first, count) =>
+    Array.from({ length: count }, (_, n) => {
+      const start = addDays("2020-01-01", first + n);
+      return `Maestral,${start},${addDays(start, 1)},confirmed,Client,2`;
+    }).join("\n");
+  await send(`${HEADER}\n${nights(0, 3)}`);
+  await server.sql("ANALYZE");
+  await send(`${HEADER}\n${nights(3, 7)}`);
+  expect(await send(`${HEADER}\n${nights(10, 500)}`)).toMatchObject({
+    created: 500,
+  });
+
+  await server.sql("SELECT pg_stat_force_next_flush()");
+  const [{ scanned }] = await server.sql(
+    "SELECT seq_tup_read AS scanned FROM pg_stat_user_tables WHERE relname = 'bookings'",
+  );
+  expect(scanned).toBeLessThan(5000);
+});
+
 describe("a season", () => {
   test.each([
     ["clean", async () => csv(BOOKINGS)],

@@ -132,6 +132,7 @@ export class ImportsService {
     for (const packed of batches) {
       const { ledgers, rowHashes } = unpackBatch(packed);
       await written;
+      this.imports.forgetPlans(write);
       await this.ledgers.storeQuietly(
         write,
         ledgers.map((after) => ({ before: null, after })),
