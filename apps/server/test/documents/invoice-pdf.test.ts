@@ -128,7 +128,9 @@ test("quotations, voids, credit notes and pro formas are marked, and imported re
   const option = await book(yacht, { status: "option" });
   const [invoice] = option.invoices;
   expect((await download(invoice)).fileName).toBe("Quotation-B-0001.pdf");
-  expect(await text(invoice)).toMatch(/quotation, not an invoice.*€9,000.00/s);
+  expect(await text(invoice)).toMatch(
+    /Held until 13 Mar 2027, .*Zagreb.*quotation, not an invoice.*€9,000.00/s,
+  );
 
   await api.call("confirmBooking", { params: { id: option.id } });
   const note = await api.call("creditInvoice", {

@@ -35,7 +35,7 @@ export class DocumentsService {
 
   async pdf(caller: Caller, invoiceId: string): Promise<PdfFile> {
     const ledger = await this.ledgers.readByInvoice(caller, invoiceId);
-    return this.print(ledger, invoiceId);
+    return this.print(caller, ledger, invoiceId);
   }
 
   /** The mail goes first and is logged after, so the history never claims one that failed. */
@@ -50,7 +50,7 @@ export class DocumentsService {
       await this.mailer.sendFor(caller.company, {
         to: mailing.to,
         ...invoiceLetter(ledger, mailing),
-        attachments: [await this.print(ledger, invoiceId)],
+        attachments: [await this.print(caller, ledger, invoiceId)],
         beforeHandOver,
       });
       return this.writes.run(caller, async (write) => {
@@ -62,13 +62,19 @@ export class DocumentsService {
     });
   }
 
-  private async print(ledger: Ledger, invoiceId: string): Promise<PdfFile> {
+  private async print(
+    { company }: Caller,
+    ledger: Ledger,
+    invoiceId: string,
+  ): Promise<PdfFile> {
     const invoice = invoiceIn(ledger, invoiceId);
     checkHasPdf(invoice);
     return {
       filename: fileNameOf(invoice, ledger.booking.reference),
       contentType: "application/pdf",
-      content: await this.printer.print(invoiceDocument(ledger, invoiceId)),
+      content: await this.printer.print(
+        invoiceDocument(ledger, invoiceId, company.timeZone),
+      ),
     };
   }
 }

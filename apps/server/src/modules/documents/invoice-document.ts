@@ -1,6 +1,7 @@
 import {
   countOf,
   formatDate,
+  formatInstant,
   formatMoney,
   formatRange,
   invoiceIn,
@@ -40,6 +41,7 @@ interface Subject {
 export function invoiceDocument(
   ledger: Ledger,
   invoiceId: string,
+  timeZone: string,
 ): PdfDocument {
   const invoice = invoiceIn(ledger, invoiceId);
   const { seller, currency } = invoice.snapshot;
@@ -65,7 +67,10 @@ export function invoiceDocument(
     title: titleOf(invoice),
     subtitle: identifierOf(invoice, subject.reference),
     issuer: seller.name,
-    particulars: particulars(subject),
+    particulars:
+      invoice.status === "draft"
+        ? heldUntil(ledger, timeZone)
+        : particulars(subject),
     watermark: invoice.status === "void" ? "VOID" : undefined,
     blocks: parts.flatMap((part) => part(subject)),
   };
@@ -122,6 +127,15 @@ function particulars({ invoice, reference }: Subject): string[] {
     ...(dueDate ? [`Due ${formatDate(dueDate)}`] : []),
     `Booking ${reference}`,
   ];
+}
+
+function heldUntil({ booking }: Ledger, timeZone: string): string[] {
+  const { optionExpiresAt: expiry } = booking;
+  return expiry
+    ? [
+        `Held until ${formatInstant(expiry, timeZone, "d MMM yyyy, HH:mm")} (${timeZone})`,
+      ]
+    : [];
 }
 
 function linesTable(items: InvoiceLine[], { money }: Subject): Table {
