@@ -9,6 +9,7 @@ export * from "./fields/stepper-field";
 export * from "./fields/switch-field";
 export * from "./fields/text-field";
 export * from "./fonts";
+export * from "./hero";
 export * from "./icon";
 export * from "./layout";
 export * from "./list";

@@ -1,25 +1,15 @@
-import {
-  limits,
-  type BookingDetail,
-  type RouteBody,
-} from "@yacht-charter/protocol";
-import { isIssued, proposeBalance, sum } from "@yacht-charter/rules";
+import type { BookingDetail } from "@yacht-charter/protocol";
+import { proposeBalance, sum } from "@yacht-charter/rules";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { useFieldArray, useWatch, type Control } from "react-hook-form";
-import { StyleSheet, View } from "react-native";
 import {
   AmountField,
-  Button,
   ChipsField,
   DateField,
-  IconButton,
-  Inline,
   KeyValue,
   Notice,
   SaveButton,
   Sheet,
-  SwitchField,
   TextField,
   toast,
 } from "@/components/ui";
@@ -34,14 +24,8 @@ import {
   blankLine,
   invoiceableExtras,
   linesOf,
-  type AddInvoiceValues,
 } from "./add-invoice-form";
-
-type FormControl = Control<
-  AddInvoiceValues,
-  unknown,
-  RouteBody<"createInvoice">
->;
+import { ExtraSwitches, LineFields } from "./line-fields";
 
 export interface AddInvoiceSheetProps {
   booking: BookingDetail;
@@ -146,92 +130,3 @@ export function AddInvoiceSheet({
     </Sheet>
   );
 }
-
-function LineFields({ control }: { control: FormControl }): ReactElement {
-  const { fields, append, remove } = useFieldArray({ control, name: "lines" });
-  return (
-    <>
-      {fields.map(({ id }, index) => (
-        <Inline key={id} style={styles.line}>
-          <View style={styles.label}>
-            <TextField
-              control={control}
-              name={`lines.${index}.label`}
-              label={t.lineLabel(index)}
-              placeholder={t.description}
-            />
-          </View>
-          <View style={styles.amount}>
-            <AmountField
-              negative
-              control={control}
-              name={`lines.${index}.amount`}
-              label={t.lineAmount(index)}
-            />
-          </View>
-          {fields.length > 1 && (
-            <IconButton
-              variant="link"
-              icon="trash-outline"
-              label={t.removeLine(index)}
-              onPress={() => remove(index)}
-            />
-          )}
-        </Inline>
-      ))}
-      <Button
-        variant="secondary"
-        icon="add"
-        label={t.addLine}
-        disabled={fields.length >= limits.invoiceLines}
-        onPress={() => append(blankLine)}
-      />
-    </>
-  );
-}
-
-function ExtraSwitches({
-  control,
-  booking,
-  onChosen,
-}: {
-  control: FormControl;
-  booking: BookingDetail;
-  onChosen: () => void;
-}): ReactElement {
-  const format = useFormat();
-  const extras = useWatch({ control, name: "extras" });
-  const invoiceNaming = (label: string): string | null | undefined =>
-    booking.invoices
-      .filter(isIssued)
-      .find(({ lines }) => lines.some((line) => line.label === label))?.number;
-  return (
-    <>
-      {extras.map(({ label, amount, payAtBase }, index) => {
-        const number = invoiceNaming(label);
-        return (
-          <SwitchField
-            key={index}
-            control={control}
-            name={`extras.${index}.chosen`}
-            label={label}
-            hint={[
-              format.money(amount),
-              payAtBase && t.atBase,
-              number && t.alreadyOn(number),
-            ]
-              .filter(Boolean)
-              .join(" · ")}
-            onChosen={onChosen}
-          />
-        );
-      })}
-    </>
-  );
-}
-
-const styles = StyleSheet.create({
-  line: { alignItems: "flex-start" },
-  label: { flex: 1 },
-  amount: { width: 132 },
-});

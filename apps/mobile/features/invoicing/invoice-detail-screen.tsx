@@ -1,13 +1,7 @@
 import { hasPdf, isBookingDetail } from "@yacht-charter/protocol";
 import { router, useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
-import {
-  EmptyState,
-  Notice,
-  Pill,
-  QueryFallback,
-  Screen,
-} from "@/components/ui";
+import { EmptyState, Notice, QueryFallback, Screen } from "@/components/ui";
 import { useApiQuery } from "@/lib/api";
 import {
   invoiceDetail as t,
@@ -20,7 +14,7 @@ import {
   TaskSheet,
   type Task,
 } from "./invoice-actions";
-import { invoiceLook, invoiceName } from "./invoice-standing";
+import { invoiceName } from "./invoice-standing";
 import {
   InvoiceHero,
   InvoiceLines,
@@ -79,8 +73,11 @@ function InvoiceDetail({
   return (
     <Screen
       title={invoiceName(invoice)}
-      subtitle={`${invoiceKindLabels[invoice.kind]} · ${booking.clientName}`}
-      actions={<Pill {...invoiceLook(invoice)} />}
+      subtitle={
+        invoice.number
+          ? `${invoiceKindLabels[invoice.kind]} · ${booking.clientName}`
+          : booking.clientName
+      }
       updatedAt={updatedAt}
       footer={<InvoiceFooter {...actions} />}
     >

@@ -6,16 +6,15 @@ import type {
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import {
-  Card,
   Chip,
   ChipRow,
   EmptyState,
+  Hero,
   IconButton,
   PagedList,
   QueryFallback,
   Screen,
   SearchBox,
-  Text,
 } from "@/components/ui";
 import { useApiPages, useApiQuery } from "@/lib/api";
 import { invoiceList as t } from "@/lib/strings/invoicing";
@@ -124,17 +123,11 @@ function ViewSum({
   const { count, sum } = sums[view];
   if (count === 0) return null;
   return (
-    <Card hero gap="xs">
-      <Text variant="label" color="onHero">
-        {t.views[view].sum}
-      </Text>
-      <Text variant="display" color="onHero">
-        {format.money(sum)}
-      </Text>
-      <Text variant="caption" color="onHero">
-        {t.views[view].counted(count)}
-      </Text>
-    </Card>
+    <Hero
+      label={t.views[view].sum}
+      figure={format.money(sum)}
+      remark={t.views[view].counted(count)}
+    />
   );
 }
 

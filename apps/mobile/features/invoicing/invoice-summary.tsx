@@ -10,11 +10,11 @@ import { Fragment, type ReactElement } from "react";
 import {
   Card,
   Divider,
+  Hero,
   KeyValue,
   Notice,
-  ProgressBar,
+  Pill,
   Section,
-  Text,
 } from "@/components/ui";
 import {
   correction,
@@ -23,7 +23,7 @@ import {
 } from "@/lib/strings/invoicing";
 import { useFormat } from "@/lib/use-format";
 import { useToday } from "@/lib/use-today";
-import { dueText } from "./invoice-standing";
+import { dueText, invoiceLook } from "./invoice-standing";
 
 interface Props {
   invoice: InvoiceView;
@@ -54,32 +54,28 @@ export function InvoiceHero({ invoice }: Props): ReactElement {
       />
     );
 
-  const owed = subtract(invoice.amount, invoice.creditedAmount);
-  const { balance, dueDate, paidAmount } = invoice;
+  const { balance, creditedAmount, dueDate, paidAmount } = invoice;
   const [label, figure] = headlineOf(invoice);
+  const headline = {
+    label,
+    figure: format.money(figure),
+    pill: <Pill {...invoiceLook(invoice)} />,
+  };
+  if (balance === 0 && paidAmount === 0) return <Hero {...headline} />;
+
+  const owed = subtract(invoice.amount, creditedAmount);
   return (
-    <Card hero>
-      <Text variant="label" color="onHero">
-        {label}
-      </Text>
-      <Text variant="display" color="onHero">
-        {format.money(figure)}
-      </Text>
-      {isPayable(invoice) && (paidAmount > 0 || balance > 0) && (
-        <>
-          <ProgressBar
-            color="onHero"
-            label={t.progress}
-            value={owed > 0 ? paidAmount / owed : 1}
-          />
-          <Text variant="caption" color="onHero">
-            {t.paidOf(format.money(paidAmount), format.money(owed))}
-            {invoice.creditedAmount > 0 && t.afterCredits}
-            {balance > 0 && dueDate && ` · ${dueText(dueDate, format, today)}`}
-          </Text>
-        </>
-      )}
-    </Card>
+    <Hero
+      {...headline}
+      paidShare={owed > 0 ? paidAmount / owed : 1}
+      remark={[
+        t.paidOf(format.money(paidAmount), format.money(owed)),
+        creditedAmount > 0 && t.afterCredits,
+        balance > 0 && dueDate && ` · ${dueText(dueDate, format, today)}`,
+      ]
+        .filter(Boolean)
+        .join("")}
+    />
   );
 }
 

@@ -15,6 +15,7 @@ export const common = {
   close: "Close",
   done: "Done",
   save: "Save",
+  sharePaid: "Share paid",
   retry: "Try again",
   loading: "Loading",
   loadMore: "Load more",

@@ -170,7 +170,6 @@ export const invoiceDetail = {
   paidInFull: "Paid in full",
   creditedInFull: "Credited in full",
   more: "More actions",
-  progress: "Share paid",
   paidOf: (paid: string, amount: string): string => `${paid} paid of ${amount}`,
   afterCredits: " after credits",
   billedTo: "Billed to",
