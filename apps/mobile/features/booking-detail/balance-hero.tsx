@@ -1,8 +1,8 @@
 import type { BookingDetail } from "@yacht-charter/protocol";
 import { add, sum } from "@yacht-charter/rules";
-import type { ReactElement, ReactNode } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
-import { Card, Inline, Pill, ProgressBar, Split, Text } from "@/components/ui";
+import { Hero, Pill, Split, Text } from "@/components/ui";
 import { openInvoices } from "@/features/invoicing";
 import { useMembership } from "@/lib/session";
 import { bookingDetail as text } from "@/lib/strings/booking-detail";
@@ -11,60 +11,6 @@ import { deskText } from "@/lib/strings/desk";
 import { paymentStatusLooks } from "@/lib/strings/labels";
 import { useFormat, type Format } from "@/lib/use-format";
 import { useNow } from "@/lib/use-today";
-
-/** Beyond this many characters a figure takes smaller type, to stay on one line of a small phone. */
-const LONG_FIGURE = 14;
-
-interface HeroProps {
-  label: string;
-  figure: string;
-  pill?: ReactNode;
-  /** From 0 to 1. */
-  paidShare?: number;
-  remark?: string;
-  children?: ReactNode;
-}
-
-function Hero({
-  label,
-  figure,
-  pill,
-  paidShare,
-  remark,
-  children,
-}: HeroProps): ReactElement {
-  return (
-    <Card hero>
-      <Inline spread>
-        <Text variant="label" color="onHero">
-          {label}
-        </Text>
-        {pill}
-      </Inline>
-      <Text
-        variant={figure.length > LONG_FIGURE ? "title" : "display"}
-        tabular
-        color="onHero"
-        maxFontSizeMultiplier={1.3}
-      >
-        {figure}
-      </Text>
-      {paidShare !== undefined && (
-        <ProgressBar
-          color="onHero"
-          label={text.shareOfPaid}
-          value={paidShare}
-        />
-      )}
-      {Boolean(remark) && (
-        <Text variant="caption" color="onHero" tabular>
-          {remark}
-        </Text>
-      )}
-      {children}
-    </Card>
-  );
-}
 
 /** One part of the balance. */
 function Part({

@@ -176,11 +176,9 @@ export function BookingActions({
       {overlay === "invoice" && (
         <AddInvoiceSheet booking={booking} onClose={close} />
       )}
-      <RecordPaymentSheet
-        booking={booking}
-        visible={overlay === "payment"}
-        onClose={close}
-      />
+      {overlay === "payment" && (
+        <RecordPaymentSheet booking={booking} onClose={close} />
+      )}
     </>
   );
 }

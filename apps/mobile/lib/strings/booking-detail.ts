@@ -29,7 +29,6 @@ export const bookingDetail = {
   optionTotal: "Total, if confirmed",
   refundDue: "Owed to the client",
   nothingDue: "Nothing due",
-  shareOfPaid: "Share paid",
   paidOf: (paid: string, total: string): string => `${paid} paid of ${total}`,
   kept: (paid: string): string => `${paid} received and kept`,
   unpaid: "Invoiced and unpaid",
