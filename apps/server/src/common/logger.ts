@@ -2,7 +2,7 @@ import type { LoggerService } from "@nestjs/common";
 import { pino } from "pino";
 
 /** Only what cannot hold client data: a database error quotes rows in its other fields, and values in its message. */
-export function describeError(error: unknown): object {
+function describeError(error: unknown): object {
   if (!(error instanceof Error)) return { type: typeof error };
   const { code, constraint } = error as { code?: string; constraint?: string };
   return {
