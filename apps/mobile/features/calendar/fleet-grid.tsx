@@ -108,10 +108,8 @@ export const FleetGrid = memo(function FleetGrid({
     const glide =
       mayGlide && Math.abs(x - restingX.get()) < GLIDE_DAYS * timeline.dayWidth;
     frame.current?.scrollToX(x, glide);
-    if (glide) return;
-    // The scroller reports a jump a frame late, and the title and labels should arrive with the bars.
-    onScroll({ x });
-    restingX.set(x);
+    // The scroller reports a jump a frame late, and the title should arrive with the bars.
+    if (!glide) onScroll({ x });
   }
   useImperativeHandle(ref, () => ({ goTo }));
 
