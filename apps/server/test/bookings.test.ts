@@ -288,7 +288,7 @@ describe("editing", () => {
   });
 
   test("the price cannot fall below what is invoiced, in total or at a rate", async () => {
-    const { book, yacht, edit } = await fleet();
+    const { api, book, yacht, edit, read } = await fleet();
     const booking = await book(yacht);
     expect(
       (await refusalOf(edit(booking, { basePrice: 4000 }))).message,
@@ -296,6 +296,14 @@ describe("editing", () => {
     expect(
       (await refusalOf(edit(booking, { taxRatePct: 25 }))).message,
     ).toContain("13% tax");
+
+    await api.call("creditInvoice", {
+      params: booking.invoices[0],
+      body: { amount: 4500, reason: "Goodwill" },
+    });
+    expect(
+      (await refusalOf(edit(await read(booking), { taxRatePct: 25 }))).message,
+    ).toContain("reductions at 13% tax");
   });
 });
 

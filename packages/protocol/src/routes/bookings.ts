@@ -6,7 +6,7 @@ import { limits } from "../limits.ts";
 import { calendarRowSchema, yachtStaySchema } from "../stay-views.ts";
 import { EVERY_ROLE, OPERATORS, type RouteSpec } from "../route.ts";
 
-export const extraInput = z.object({
+const extraInput = z.object({
   label: field.requiredLine,
   amount: field.signedAmount,
   taxRatePct: field.percent.nullish(),
@@ -51,7 +51,7 @@ export const newBookingInput = bookingTermsInput.partial().extend({
   status: field.oneOf(["option", "confirmed", "blocked"]).default("option"),
 });
 
-export const bookingListQuery = z.object({
+const bookingListQuery = z.object({
   from: field.date.optional(),
   to: field.date.optional(),
   q: field.line.optional(),

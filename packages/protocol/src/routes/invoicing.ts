@@ -5,7 +5,7 @@ import * as field from "../fields.ts";
 import { limits } from "../limits.ts";
 import { OPERATORS, type RouteSpec } from "../route.ts";
 
-export const invoiceLineInput = z.object({
+const invoiceLineInput = z.object({
   label: field.requiredLine,
   amount: field.signedAmount,
   taxRatePct: field.percent.optional(),

@@ -6,7 +6,7 @@ import type {
   BookingTerms,
   HistoryEntry,
 } from "../records/booking.ts";
-import { Refusal } from "../refusal.ts";
+import { invalidField, Refusal } from "../refusal.ts";
 import { grossAt, ratesOf } from "../tax.ts";
 import type { Parties } from "./book.ts";
 import { withBlanksFilled, withDraft } from "./documents.ts";
@@ -175,8 +175,14 @@ function checkCoversInvoices(
   const oldPrice = priceBreakdown(before.booking);
   for (const rate of ratesOf(invoiced)) {
     const [now, billed] = [grossAt(rate, price), grossAt(rate, invoiced)];
-    if (billed > 0 && now < billed && now < grossAt(rate, oldPrice))
-      refuse(`The price at ${rate}% tax`, billed, now, rate);
+    if (now >= billed || now >= grossAt(rate, oldPrice)) continue;
+    if (billed > 0) refuse(`The price at ${rate}% tax`, billed, now, rate);
+    // All at this rate was credited, and the credit would reclaim its tax a second time.
+    if (billed === 0)
+      throw invalidField(
+        "extras",
+        `The reductions at ${rate}% tax would exceed the charges at that rate. Give them the rate of what they reduce.`,
+      );
   }
 }
 
