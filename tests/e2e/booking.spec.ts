@@ -1,9 +1,11 @@
 import {
   addDays,
+  addMonths,
   dateIn,
   formatDate,
   formatRange,
   instantIn,
+  monthOf,
   nextChangeover,
   weeksFrom,
 } from "@yacht-charter/rules";
@@ -47,6 +49,14 @@ async function tapFreeDay(page, dayOfMonth) {
   await button(page, new RegExp(`^Aurora, free, ${dayOfMonth} Jun`)).click({
     position: { x: 4, y: 20 },
   });
+}
+
+/** Scrolls the date picker a month at a time, since it draws only what is near. */
+async function scrollMonthsTo(page, date) {
+  for (let at = monthOf(today()); at <= monthOf(date); at = addMonths(at, 1))
+    await sheet(page)
+      .getByRole("heading", { name: formatDate(`${at}-01`, "MMMM yyyy") })
+      .evaluate((title) => title.scrollIntoView());
 }
 
 async function openedBooking(page, operator) {
@@ -157,11 +167,7 @@ test("five taps and a name hold an option, which is then extended, confirmed and
   });
 
   await button(page, "Free between…").click();
-  await page.mouse.move(200, 600);
-  await expect(async () => {
-    await page.mouse.wheel(0, 500);
-    await expect(day(page, june(1))).toBeAttached({ timeout: 100 });
-  }).toPass({ intervals: [0] });
+  await scrollMonthsTo(page, june(1));
   await day(page, june(1)).click();
   await button(page, "8 guests").click();
   await button(page, /^Aurora/).click();

@@ -1,3 +1,4 @@
+import { FlashList } from "@shopify/flash-list";
 import {
   addMonths,
   earlier,
@@ -9,13 +10,12 @@ import {
 } from "@yacht-charter/rules";
 import { space } from "@yacht-charter/theme";
 import { useState, type ReactElement } from "react";
-import { FlatList, View } from "react-native";
+import { View } from "react-native";
 import { useToday } from "@/lib/use-today";
-import { WEEK_HEIGHT, WeekdayNames, weeksOf } from "./month-grid";
+import { WeekdayNames } from "./month-grid";
 import { themedStyles } from "./styles";
 import { Text } from "./text";
 
-const TITLE_HEIGHT = 44;
 const MONTHS_BEFORE = 24;
 const MONTHS_AFTER = 36;
 
@@ -27,22 +27,11 @@ export interface MonthListProps {
   children: (month: PlainMonth) => ReactElement;
 }
 
-interface Placed {
-  month: PlainMonth;
-  offset: number;
-  length: number;
-}
-
-/** With every height known beforehand, the list can open on any month without drawing the others. */
-function placeMonths(first: PlainMonth, last: PlainMonth): Placed[] {
-  const placed: Placed[] = [];
-  let offset = 0;
-  for (let month = first; month <= last; month = addMonths(month, 1)) {
-    const length = TITLE_HEIGHT + weeksOf(month).length * WEEK_HEIGHT;
-    placed.push({ month, offset, length });
-    offset += length;
-  }
-  return placed;
+function monthsFrom(first: PlainMonth, last: PlainMonth): PlainMonth[] {
+  const months: PlainMonth[] = [];
+  for (let month = first; month <= last; month = addMonths(month, 1))
+    months.push(month);
+  return months;
 }
 
 /** Months under one another, for dates that may be a season away. It fills a `Sheet` with `scroll={false}`. */
@@ -54,30 +43,24 @@ export function MonthList({
   const styles = useStyles();
   const today = useToday();
   const [{ months, opening }] = useState(() => {
-    const placed = placeMonths(
+    const months = monthsFrom(
       min
         ? monthOf(earlier(min, opensOn))
         : addMonths(monthOf(earlier(today, opensOn)), -MONTHS_BEFORE),
       addMonths(monthOf(later(today, opensOn)), MONTHS_AFTER),
     );
-    return {
-      months: placed,
-      opening: placed.findIndex(({ month }) => month === monthOf(opensOn)),
-    };
+    return { months, opening: months.indexOf(monthOf(opensOn)) };
   });
   return (
     <>
       <View style={styles.weekdays}>
         <WeekdayNames />
       </View>
-      <FlatList
+      <FlashList
         data={months}
-        keyExtractor={({ month }) => month}
-        getItemLayout={(_, index) => ({ ...months[index]!, index })}
+        keyExtractor={(month) => month}
         initialScrollIndex={opening}
-        initialNumToRender={2}
-        windowSize={5}
-        renderItem={({ item: { month } }) => (
+        renderItem={({ item: month }) => (
           <View style={styles.month}>
             <View style={styles.title}>
               <Text
@@ -106,7 +89,7 @@ const useStyles = themedStyles((colors) => ({
   },
   month: { paddingHorizontal: space.lg },
   title: {
-    height: TITLE_HEIGHT,
+    height: 44,
     justifyContent: "flex-end",
     padding: space.xs,
   },
