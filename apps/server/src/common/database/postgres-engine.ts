@@ -28,7 +28,11 @@ export function postgresEngine(
   });
   // A dropped connection fails the queries on it. Without a listener it would also end the process.
   pool.on("error", () => logger.warn("Lost a database connection"));
-  pool.on("connect", (client) => client.on("error", () => undefined));
+  pool.on("connect", (client) => {
+    client.on("error", () => undefined);
+    // Compiling a plan takes longer than any of these queries, and is repeated on every call.
+    client.query("SET jit = off").catch(() => undefined);
+  });
 
   let closed = false;
   let listener: pg.Client | undefined;
