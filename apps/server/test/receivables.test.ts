@@ -118,12 +118,13 @@ test("search takes a number, a client or a reference, ignoring case and accents"
   expect(await found("car-2027-0004")).toEqual([4]);
   expect(await found("b-0003")).toEqual([4, 3]);
   // Invoice 2 matches by its number and by its booking.
-  expect(await found("0002")).toEqual([8, 7, 6, 5, 2]);
+  for (const q of ["0002", "2"])
+    expect(await found(q)).toEqual([8, 7, 6, 5, 2]);
   expect(await found("%", "due_soon")).toEqual([5, 6]);
   expect(await found("holding")).toEqual(["draft"]);
   for (const q of ["Đu", "ča"]) expect(await found(q)).toEqual([1]);
   expect(await found("oss")).toEqual([4, 3]);
-  for (const q of ["lost", "os", "_", "' OR 1=1 --"])
+  for (const q of ["lost", "os", "20", "čar", "_", "' OR 1=1 --"])
     expect(await found(q)).toEqual([]);
   expect(await sums("0002")).toMatchObject({
     overdue: { count: 1, sum: 4500 },

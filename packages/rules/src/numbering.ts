@@ -11,7 +11,7 @@ export const firstCounters: Counters = {
   lastInvoiceYear: null,
 };
 
-const padded = (seq: number): string => String(seq).padStart(4, "0");
+export const paddedSeq = (seq: number): string => String(seq).padStart(4, "0");
 
 export function takeInvoiceNumber(
   series: Series,
@@ -26,7 +26,7 @@ export function takeInvoiceNumber(
       ? 1
       : counters.nextInvoiceSeq;
   return {
-    number: `${series.invoicePrefix}-${year}-${padded(seq)}`,
+    number: `${series.invoicePrefix}-${year}-${paddedSeq(seq)}`,
     counters: { ...counters, nextInvoiceSeq: seq + 1, lastInvoiceYear: year },
   };
 }
@@ -54,7 +54,10 @@ export function withNumbers(
   let counters = start;
   let { booking } = ledger;
   if (booking.reference === "") {
-    booking = { ...booking, reference: `B-${padded(counters.nextBookingSeq)}` };
+    booking = {
+      ...booking,
+      reference: `B-${paddedSeq(counters.nextBookingSeq)}`,
+    };
     counters = { ...counters, nextBookingSeq: counters.nextBookingSeq + 1 };
   }
   const invoices = ledger.invoices.map((invoice) => {

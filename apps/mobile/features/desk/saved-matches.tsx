@@ -1,6 +1,7 @@
 import {
+  bookingSearchText,
   byStartDate,
-  foldText,
+  matchesSearch,
   type BookingStatus,
 } from "@yacht-charter/rules";
 import type { ReactElement } from "react";
@@ -20,15 +21,12 @@ export function SavedMatches({
   q?: string;
   status?: BookingStatus;
 }): ReactElement {
-  const words = foldText(q).split(/\s+/);
   const matches = cachedBookings(useScope())
-    .filter((booking) => {
-      const known = foldText(`${booking.clientName} ${booking.reference}`);
-      return (
+    .filter(
+      (booking) =>
         (!status || booking.status === status) &&
-        words.every((word) => known.includes(word))
-      );
-    })
+        matchesSearch(bookingSearchText(booking), q),
+    )
     .sort(byStartDate);
   if (matches.length === 0)
     return (

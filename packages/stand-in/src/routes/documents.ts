@@ -13,8 +13,7 @@ import {
 import {
   addDays,
   bookingSearchText,
-  findsWordStartsOnly,
-  foldText,
+  matchesNumber,
   matchesSearch,
   invoiceIn,
   invoiceOn,
@@ -63,8 +62,7 @@ function invoicesOf(
         .filter(
           ({ number }) =>
             matchesSearch(bookingSearchText(booking), q) ||
-            (!findsWordStartsOnly(q) &&
-              matchesSearch(foldText(number ?? ""), q)),
+            matchesNumber(number ?? "", q),
         )
         .map(({ snapshot, ...invoice }) => ({
           ...invoiceOn(today, invoice),

@@ -1,11 +1,22 @@
-import { findsWordStartsOnly, foldText } from "@yacht-charter/rules";
+import {
+  findsWordStartsOnly,
+  foldText,
+  numberSought,
+} from "@yacht-charter/rules";
 import type { Conditions } from "../../common/database/conditions.ts";
 import { containing } from "../../common/database/sql.ts";
 
+function patternsFor(q: string): string[] {
+  const text = foldText(q);
+  if (!findsWordStartsOnly(q)) return [containing(text)];
+  const number = numberSought(q);
+  return [`${text}%`, `% ${text}%`, ...(number ? [containing(number)] : [])];
+}
+
 /** The rules' `matchesSearch` as a condition on `bookings b`, in a form that the trigram index serves. */
 export function bookingMatches(q: string, where: Conditions): string {
-  const text = foldText(q);
-  return findsWordStartsOnly(q)
-    ? `(b.search_text LIKE ${where.parameter(`${text}%`)} OR b.search_text LIKE ${where.parameter(`% ${text}%`)})`
-    : `b.search_text LIKE ${where.parameter(containing(text))}`;
+  const likes = patternsFor(q).map(
+    (pattern) => `b.search_text LIKE ${where.parameter(pattern)}`,
+  );
+  return `(${likes.join(" OR ")})`;
 }

@@ -14,7 +14,7 @@ import { pageFrom, readCursor } from "../../common/database/paging.ts";
 import type { Sql } from "../../common/database/sql.ts";
 import { invoicesTable } from "../../common/database/tables.ts";
 import { DUE, filterOn, LISTED, NEVER_DUE } from "./invoice-filters.ts";
-import { INVOICES_WITH_BOOKINGS, searchCondition } from "./invoice-search.ts";
+import { matchingInvoices } from "./invoice-search.ts";
 
 type Row = Omit<ListedInvoice, "overdue">;
 
@@ -29,6 +29,9 @@ const COLUMNS = invoicesTable.columns(
     })
     .keyof().options,
 );
+// Subqueries, unlike a join, run only for the rows of the page.
+const ofBooking = (column: string): string =>
+  `(SELECT ${column} FROM bookings WHERE company_id = i.company_id AND id = i.booking_id)`;
 const REMINDED_AT = `(
   SELECT max(at) FROM booking_history
   WHERE i.balance > 0 AND company_id = i.company_id AND booking_id = i.booking_id
@@ -69,11 +72,14 @@ export class InvoiceListRepository {
       .add("i.company_id = ?", company.id)
       .add(order.after, ...(readCursor(cursor, order.cursor) ?? [null]));
     where.add(status ? filterOn(today, status, where) : LISTED);
-    if (q) where.add(await searchCondition(sql, company, q, where));
+    const invoices = q
+      ? `(${matchingInvoices("*", company, q, where)})`
+      : "invoices";
 
     const rows = await sql.rows<Row>(
-      `SELECT ${COLUMNS}, b.client_name AS "clientName", b.reference AS "bookingReference", ${REMINDED_AT} AS "remindedAt"
-       FROM ${INVOICES_WITH_BOOKINGS} WHERE ${where}
+      `SELECT ${COLUMNS}, ${ofBooking("client_name")} AS "clientName",
+         ${ofBooking("reference")} AS "bookingReference", ${REMINDED_AT} AS "remindedAt"
+       FROM ${invoices} i WHERE ${where}
        ORDER BY ${order.sort} LIMIT ${where.parameter(limit + 1)}`,
       where.values,
     );
