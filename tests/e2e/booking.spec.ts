@@ -166,6 +166,9 @@ test("five taps and a name hold an option, which is then extended, confirmed and
     timezoneId: "America/Los_Angeles",
   });
 
+  // As on a phone that is never idle.
+  await page.addInitScript("requestIdleCallback = () => 1");
+  await page.reload();
   await button(page, "Free between…").click();
   await scrollMonthsTo(page, june(1));
   await day(page, june(1)).click();

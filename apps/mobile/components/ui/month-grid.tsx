@@ -26,7 +26,7 @@ import { Text } from "./text";
 
 const MONDAY = 1;
 const DAYS = [0, 1, 2, 3, 4, 5, 6];
-const WEEK_HEIGHT = TOUCH_TARGET + 2;
+export const WEEK_HEIGHT = TOUCH_TARGET + 2;
 
 type BarKind = keyof Palette["bars"];
 
@@ -56,7 +56,7 @@ export interface MonthGridProps extends MonthDaysProps {
 }
 
 /** The Monday of each week that a month touches. */
-function weeksOf(month: PlainMonth): PlainDate[] {
+export function weeksOf(month: PlainMonth): PlainDate[] {
   const { startDate, endDate } = monthRange(month);
   return [0, 7, 14, 21, 28, 35]
     .map((days) => addDays(weekStartOf(startDate, MONDAY), days))

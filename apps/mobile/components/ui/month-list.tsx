@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import {
   addMonths,
   earlier,
@@ -10,14 +9,19 @@ import {
 } from "@yacht-charter/rules";
 import { space } from "@yacht-charter/theme";
 import { useState, type ReactElement } from "react";
-import { View } from "react-native";
+import { FlatList, InteractionManager, Platform, View } from "react-native";
 import { useToday } from "@/lib/use-today";
-import { WeekdayNames } from "./month-grid";
+import { WEEK_HEIGHT, WeekdayNames, weeksOf } from "./month-grid";
 import { themedStyles } from "./styles";
 import { Text } from "./text";
 
+const TITLE_HEIGHT = 44;
 const MONTHS_BEFORE = 24;
 const MONTHS_AFTER = 36;
+const FRAME_MS = 16;
+
+// Without a deadline, the web's FlatList draws more only when the browser is idle, which a busy one never is.
+if (Platform.OS === "web") InteractionManager.setDeadline(FRAME_MS);
 
 export interface MonthListProps {
   /** Its month is at the top at first. */
@@ -27,11 +31,22 @@ export interface MonthListProps {
   children: (month: PlainMonth) => ReactElement;
 }
 
-function monthsFrom(first: PlainMonth, last: PlainMonth): PlainMonth[] {
-  const months: PlainMonth[] = [];
-  for (let month = first; month <= last; month = addMonths(month, 1))
-    months.push(month);
-  return months;
+interface Placed {
+  month: PlainMonth;
+  offset: number;
+  length: number;
+}
+
+/** With every height known beforehand, the list can open on any month without drawing the others. */
+function placeMonths(first: PlainMonth, last: PlainMonth): Placed[] {
+  const placed: Placed[] = [];
+  let offset = 0;
+  for (let month = first; month <= last; month = addMonths(month, 1)) {
+    const length = TITLE_HEIGHT + weeksOf(month).length * WEEK_HEIGHT;
+    placed.push({ month, offset, length });
+    offset += length;
+  }
+  return placed;
 }
 
 /** Months under one another, for dates that may be a season away. It fills a `Sheet` with `scroll={false}`. */
@@ -43,24 +58,30 @@ export function MonthList({
   const styles = useStyles();
   const today = useToday();
   const [{ months, opening }] = useState(() => {
-    const months = monthsFrom(
+    const placed = placeMonths(
       min
         ? monthOf(earlier(min, opensOn))
         : addMonths(monthOf(earlier(today, opensOn)), -MONTHS_BEFORE),
       addMonths(monthOf(later(today, opensOn)), MONTHS_AFTER),
     );
-    return { months, opening: months.indexOf(monthOf(opensOn)) };
+    return {
+      months: placed,
+      opening: placed.findIndex(({ month }) => month === monthOf(opensOn)),
+    };
   });
   return (
     <>
       <View style={styles.weekdays}>
         <WeekdayNames />
       </View>
-      <FlashList
+      <FlatList
         data={months}
-        keyExtractor={(month) => month}
+        keyExtractor={({ month }) => month}
+        getItemLayout={(_, index) => ({ ...months[index]!, index })}
         initialScrollIndex={opening}
-        renderItem={({ item: month }) => (
+        initialNumToRender={2}
+        windowSize={5}
+        renderItem={({ item: { month } }) => (
           <View style={styles.month}>
             <View style={styles.title}>
               <Text
@@ -89,7 +110,7 @@ const useStyles = themedStyles((colors) => ({
   },
   month: { paddingHorizontal: space.lg },
   title: {
-    height: 44,
+    height: TITLE_HEIGHT,
     justifyContent: "flex-end",
     padding: space.xs,
   },
