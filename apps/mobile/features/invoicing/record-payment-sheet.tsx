@@ -36,18 +36,10 @@ export interface RecordPaymentSheetProps {
   invoice?: InvoiceView;
   /** A payment that was just reversed, to be typed again. */
   replaces?: Payment;
-  visible?: boolean;
   onClose: () => void;
 }
 
 export function RecordPaymentSheet({
-  visible = true,
-  ...props
-}: RecordPaymentSheetProps): ReactElement | null {
-  return visible ? <OpenSheet {...props} /> : null;
-}
-
-function OpenSheet({
   booking,
   invoice,
   replaces,
